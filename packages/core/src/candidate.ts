@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { placeDetailsSchema } from './place';
+
+/** One restaurant or file row that an import found, as the review screen shows it. */
+export const candidateSchema = z.object({
+  rawName: z.string(),
+  cityHint: z.string().nullable(),
+  match: placeDetailsSchema.nullable(),
+  /** True only for a confident match. */
+  selected: z.boolean(),
+  /** Other branches and near matches, best first. */
+  alternatives: z.array(placeDetailsSchema),
+  /** The sentence that named the restaurant. It becomes the place's tip. */
+  excerpt: z.string(),
+  /** True when the search timed out, which the app shows as "not found, retry". */
+  hasTimedOut: z.boolean(),
+});
+export type Candidate = z.infer<typeof candidateSchema>;

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+const EARTH_RADIUS_METERS = 6_371_000;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export const coordinatesSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Coordinates = z.infer<typeof coordinatesSchema>;
+
+/** Great-circle distance by the haversine formula. */
+export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
+  const latitudeTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const longitudeTerm =
+    Math.cos(from.lat * RADIANS_PER_DEGREE) *
+    Math.cos(to.lat * RADIANS_PER_DEGREE) *
+    Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(latitudeTerm + longitudeTerm)));
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // Jest runs the `.test.tsx` files, which need React Native.
+    include: ['{apps,packages,bench,scripts}/**/*.test.ts'],
+    // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 2,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
