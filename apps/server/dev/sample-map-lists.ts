@@ -1,0 +1,3 @@
+import type { SampleSite } from './sample-site';
+
+export const sampleMapLists: SampleSite = { samples: [], handleRequest: () => undefined };

@@ -1,0 +1,3 @@
+import type { SampleSite } from './sample-site';
+
+export const samplePosts: SampleSite = { samples: [], handleRequest: () => undefined };

@@ -1,0 +1,15 @@
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  users: {
+    id: Generated<string>;
+    email: string | null;
+    displayName: Generated<string>;
+    premiumUntil: Date | null;
+    importMonth: string;
+    importsUsed: Generated<number>;
+    /** The counter of the user's sync scope. */
+    version: Generated<number>;
+    createdAt: Date;
+  };
+}

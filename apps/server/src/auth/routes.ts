@@ -1,0 +1,47 @@
+import { emailSchema, signInCodeSchema, signInResponseSchema } from '@restaurant-list/core/auth';
+import { z } from 'zod';
+import { findOrCreateUser } from '../account/users';
+import type { Api } from '../http/api';
+import { getClientNetwork } from '../http/client-network';
+import { clearSessionCookie, setSessionCookie } from './session-cookie';
+import { createSession, deleteSession } from './sessions';
+import { createSignInCodes, type SignInCodesContext } from './sign-in-codes';
+
+export function registerAuthRoutes(api: Api, context: SignInCodesContext): void {
+  const { database, clock, settings } = context;
+  const signInCodes = createSignInCodes(context);
+
+  api.post(
+    '/auth/otp/request',
+    { config: { isPublic: true }, schema: { body: z.object({ email: emailSchema }) } },
+    async (request, reply) => {
+      await signInCodes.sendCode(request.body.email, getClientNetwork(request.ip));
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/auth/otp',
+    {
+      config: { isPublic: true },
+      schema: {
+        body: z.object({ email: emailSchema, code: signInCodeSchema }),
+        response: { 200: signInResponseSchema },
+      },
+    },
+    async (request, reply) => {
+      const { email, code } = request.body;
+      await signInCodes.verifyCode(email, code, getClientNetwork(request.ip));
+      const user = await findOrCreateUser(database, email, clock.now());
+      const token = await createSession(database, user.id, clock.now());
+      setSessionCookie(reply, token, settings.publicUrl);
+      return { token, user };
+    },
+  );
+
+  api.delete('/auth/session', async (request, reply) => {
+    await deleteSession(database, request.session);
+    clearSessionCookie(reply);
+    return reply.code(204).send();
+  });
+}
