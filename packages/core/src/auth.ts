@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { userSchema } from './user';
 
 export const SIGN_IN_CODE_LENGTH = 8;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
 const EMAIL_MESSAGE = 'Enter a valid email address';
 

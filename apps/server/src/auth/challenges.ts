@@ -1,7 +1,7 @@
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@restaurant-list/core/auth';
 import { MINUTE_MS } from '@restaurant-list/core/time';
 import type { Database } from '../database/connection';
 
-export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
 interface Challenge {
@@ -15,7 +15,7 @@ export async function saveChallenge(
   { email, codeHash }: Challenge,
   now: Date,
 ): Promise<void> {
-  const expiresAt = new Date(now.getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS);
+  const expiresAt = new Date(now.getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS);
   const row = { email, codeHash, expiresAt, attemptCount: 0 };
   await database
     .insertInto('authChallenges')

@@ -1,9 +1,9 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { ApiError } from '@restaurant-list/core/api-error';
-import { SIGN_IN_CODE_LENGTH } from '@restaurant-list/core/auth';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@restaurant-list/core/auth';
 import { DAY_MS, HOUR_MS } from '@restaurant-list/core/time';
 import type { Context } from '../services';
-import { CODE_LIFETIME_MINUTES, consumeChallenge, saveChallenge } from './challenges';
+import { consumeChallenge, saveChallenge } from './challenges';
 import type { Mail } from './mailer';
 
 export type SignInCodesContext = Pick<
@@ -102,7 +102,7 @@ function composeCodeMail(email: string, code: string): Mail {
     subject: `${code} is your Restaurant List code`,
     text: [
       `Enter ${code} in Restaurant List to sign in.`,
-      `It works once, for ${CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, ignore this email.`,
+      `It works once, for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, ignore this email.`,
     ].join('\n\n'),
   };
 }

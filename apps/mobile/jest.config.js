@@ -1,0 +1,15 @@
+module.exports = {
+  preset: 'jest-expo/ios',
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/test/setup.ts'],
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  // Vitest runs the `.test.ts` files, which do not need React Native.
+  testMatch: ['**/*.test.tsx'],
+  testTimeout: 120_000,
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|standard-navigation|nitro-|burnt|lucide-|@shopify/flash-list|@maplibre))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};

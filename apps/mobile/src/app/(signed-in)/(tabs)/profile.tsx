@@ -1,0 +1,5 @@
+import { TabScreen } from '../../../ui/tab-screen';
+
+export default function ProfileRoute() {
+  return <TabScreen title="Profile">{null}</TabScreen>;
+}

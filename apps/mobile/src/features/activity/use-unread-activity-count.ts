@@ -1,0 +1,3 @@
+export function useUnreadActivityCount(): number {
+  return 0;
+}

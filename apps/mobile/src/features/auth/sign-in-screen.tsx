@@ -1,0 +1,69 @@
+import type { SignInResponse } from '@restaurant-list/core/auth';
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSession } from '../../data/app-provider';
+import { ScrollContent } from '../../ui/scroll-content';
+import { createStylesHook, spacing } from '../../ui/theme';
+import { CodeForm } from './code-form';
+import { EmailForm } from './email-form';
+import { clearPendingSignIn, loadPendingSignIn, savePendingSignIn } from './pending-sign-in';
+import { WelcomeHero } from './welcome-hero';
+
+// Anything else, such as `//example.com`, would redirect to another site.
+const APP_PATH_PATTERN = /^\/\w/;
+
+export function SignInScreen({ returnPath = '' }: { returnPath?: string }) {
+  const styles = useStyles();
+  const { user, startSession } = useSession();
+  const [resumedSignIn] = useState(loadPendingSignIn);
+  const [email, setEmail] = useState(resumedSignIn?.email);
+  const destination = APP_PATH_PATTERN.test(returnPath)
+    ? returnPath
+    : (resumedSignIn?.returnPath ?? '/');
+
+  function showCodeForm(recipient: string) {
+    savePendingSignIn(recipient, destination);
+    setEmail(recipient);
+  }
+
+  function showEmailForm() {
+    clearPendingSignIn();
+    setEmail(undefined);
+  }
+
+  async function completeSignIn(response: SignInResponse) {
+    clearPendingSignIn();
+    await startSession(response);
+  }
+
+  if (user) return <Redirect href={destination} />;
+  return (
+    <SafeAreaView style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <ScrollContent>
+          <WelcomeHero />
+          <View style={styles.form}>
+            {email === undefined ? (
+              <EmailForm onCodeSent={showCodeForm} />
+            ) : (
+              <CodeForm email={email} onSignedIn={completeSignIn} onCancel={showEmailForm} />
+            )}
+          </View>
+        </ScrollContent>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  form: {
+    alignSelf: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: 400,
+    paddingBottom: spacing.xl,
+  },
+}));

@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import { useColors } from '../../ui/theme';
+
+export function ScreenStack() {
+  const colors = useColors();
+  return (
+    <Stack
+      screenOptions={{
+        headerBackButtonDisplayMode: 'minimal',
+        headerShadowVisible: false,
+        headerStyle: { backgroundColor: colors.background },
+        headerTintColor: colors.tint,
+        headerTitleAlign: 'center',
+        headerTitleStyle: { color: colors.text, fontWeight: '600' },
+      }}
+    >
+      <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Home' }} />
+    </Stack>
+  );
+}

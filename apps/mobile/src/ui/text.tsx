@@ -1,0 +1,24 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { typography, useColors, type ColorName } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align = 'left',
+  style,
+  ...props
+}: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

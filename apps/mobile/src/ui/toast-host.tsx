@@ -1,0 +1,4 @@
+/** Phones draw toasts natively, outside the React tree. */
+export function ToastHost() {
+  return null;
+}
