@@ -1,0 +1,45 @@
+import { fileURLToPath } from 'node:url';
+import { test as base } from '@playwright/test';
+import {
+  startTestServer,
+  type TestServer,
+  type TestUser,
+} from '../../apps/server/test/test-server';
+import { signIn } from './sign-in';
+import { startTileServer } from './tile-server';
+
+export { expect } from '@playwright/test';
+
+const DEV_APP_DIRECTORY = fileURLToPath(new URL('../../apps/mobile/dev/dist', import.meta.url));
+
+interface TestFixtures {
+  /** A new account that is signed in on `page`, with an API client for arranging its data. */
+  user: TestUser;
+}
+
+interface WorkerFixtures {
+  webAppDirectory: string;
+  server: TestServer;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  webAppDirectory: [DEV_APP_DIRECTORY, { scope: 'worker', option: true }],
+  server: [
+    async ({ webAppDirectory }, use) => {
+      const tileServer = await startTileServer();
+      const server = await startTestServer({
+        webAppDirectory,
+        environment: { MAP_STYLE_URL: tileServer.styleUrl, RATE_LIMIT_SCALE: '100' },
+      });
+      await use(server);
+      await server.stop();
+      tileServer.stop();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ server }, use) => use(server.url),
+  user: async ({ page, server }, use) => {
+    await page.goto('/');
+    await use(await signIn(page, server));
+  },
+});
