@@ -55,3 +55,12 @@ export const listEntrySchema = z.object({
   addedAt: timestampSchema,
 });
 export type ListEntry = z.infer<typeof listEntrySchema>;
+
+/** The owner may remove any entry, and a member only those that they added. */
+export function canRemoveEntry(
+  role: ListRole,
+  userId: string,
+  { addedBy }: Pick<ListEntry, 'addedBy'>,
+): boolean {
+  return role === 'owner' || (role === 'member' && addedBy === userId);
+}

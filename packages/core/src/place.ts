@@ -7,6 +7,7 @@ import { timestampSchema } from './time';
 export const MAX_PLACE_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_TIP_LENGTH = 20_000;
+export const MAX_TIP_COUNT = 50;
 
 export const providerPlaceIdSchema = textSchema.min(1).max(200);
 
@@ -25,6 +26,10 @@ export const placeRefSchema = z.object({
   cuisine: cuisineSchema,
 });
 export type PlaceRef = z.infer<typeof placeRefSchema>;
+
+export function toPlaceRef({ providerPlaceId, name, lat, lng, cuisine }: PlaceRef): PlaceRef {
+  return { providerPlaceId, name, lat, lng, cuisine };
+}
 
 /** What is known about a restaurant before anyone saves it. An unknown field is ''. */
 export const placeDetailsSchema = placeRefSchema.extend({
