@@ -30,12 +30,8 @@ export async function resumeSession(
   token: string,
   now: Date,
 ): Promise<Session | undefined> {
-  const row = await database
-    .selectFrom('sessions')
-    .select(['id', 'userId', 'lastUsedAt'])
+  const row = await selectActiveSessions(database, now)
     .where('tokenHash', '=', hashToken(token))
-    .where('createdAt', '>', new Date(now.getTime() - SESSION_LIFETIME_MS))
-    .where('lastUsedAt', '>', new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS))
     .executeTakeFirst();
   if (!row) return undefined;
 
@@ -50,8 +46,27 @@ export async function resumeSession(
   return { id: row.id, userId: row.userId };
 }
 
+export async function isSessionActive(
+  database: Database,
+  sessionId: string,
+  now: Date,
+): Promise<boolean> {
+  const row = await selectActiveSessions(database, now)
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export async function deleteSession(database: Database, session: Session): Promise<void> {
   await database.deleteFrom('sessions').where('id', '=', session.id).execute();
+}
+
+function selectActiveSessions(database: Database, now: Date) {
+  return database
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'lastUsedAt'])
+    .where('createdAt', '>', new Date(now.getTime() - SESSION_LIFETIME_MS))
+    .where('lastUsedAt', '>', new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS));
 }
 
 function hashToken(token: string): Buffer {
