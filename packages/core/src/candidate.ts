@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sourceRowSchema } from './map-source';
 import { placeDetailsSchema } from './place';
 
 /** One restaurant or file row that an import found, as the review screen shows it. */
@@ -14,5 +15,7 @@ export const candidateSchema = z.object({
   excerpt: z.string(),
   /** True when the search timed out, which the app shows as "not found, retry". */
   hasTimedOut: z.boolean(),
+  /** Only a map list or a file has rows. */
+  row: sourceRowSchema.optional(),
 });
 export type Candidate = z.infer<typeof candidateSchema>;
