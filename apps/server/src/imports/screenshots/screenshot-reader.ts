@@ -1,0 +1,54 @@
+import Tesseract from 'tesseract.js';
+import { ImportError } from '../import-error';
+import type { SourceText } from '../source-text';
+import { convertToGreyscale, decodeImage, isolateWhiteText } from './image-filters';
+import { startOcrEngine, type OcrEngine } from './ocr-engine';
+import { mergeTextLines, toTextLines } from './text-lines';
+import { unwrapLines } from './unwrap-lines';
+
+/** Pure white for text that an app draws, and a lower level for text compressed with a video. */
+const WHITE_THRESHOLDS = [240, 200];
+/** A line read with this confidence is left out of the later passes. */
+const FINAL_CONFIDENCE = 75;
+
+export interface ScreenshotReader {
+  readScreenshots(images: Uint8Array[]): Promise<SourceText>;
+  close(): Promise<void>;
+}
+
+/** The OCR workers start with the first screenshot and stay until `close`. */
+export function createScreenshotReader(): ScreenshotReader {
+  let engine: Promise<OcrEngine> | undefined;
+
+  return {
+    async readScreenshots(images) {
+      engine ??= startOcrEngine();
+      const texts: string[] = [];
+      for (const image of images) texts.push(await readScreenshot(await engine, image));
+      return { format: 'screenshot', text: texts.join('\n\n'), taggedPlaces: [] };
+    },
+
+    async close() {
+      await (await engine)?.stop();
+    },
+  };
+}
+
+async function readScreenshot(engine: OcrEngine, bytes: Uint8Array): Promise<string> {
+  const image = await decodeImage(bytes).catch((cause: unknown) => {
+    throw new ImportError("Couldn't open this image — try another screenshot", { cause });
+  });
+  const plainLines = toTextLines(
+    await engine.recognizeLines(await convertToGreyscale(image), Tesseract.PSM.AUTO),
+  );
+  const finalBoxes = plainLines
+    .filter(({ confidence }) => confidence >= FINAL_CONFIDENCE)
+    .map(({ box }) => box);
+  const overlayLines = await Promise.all(
+    WHITE_THRESHOLDS.map(async (threshold) => {
+      const mask = await isolateWhiteText(image, threshold, finalBoxes);
+      return toTextLines(await engine.recognizeLines(mask, Tesseract.PSM.SPARSE_TEXT));
+    }),
+  );
+  return unwrapLines(mergeTextLines([...plainLines, ...overlayLines.flat()]), image.raw.width);
+}

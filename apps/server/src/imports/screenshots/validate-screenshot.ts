@@ -1,0 +1,37 @@
+import { ApiError } from '@restaurant-list/core/api-error';
+import sharp from 'sharp';
+
+export const MAX_SCREENSHOT_BYTES = 15 * 1024 * 1024;
+const MAX_SCREENSHOT_PIXELS = 40_000_000;
+const SUPPORTED_FORMATS = ['png', 'jpeg', 'webp', 'gif', 'heif'];
+
+/** Throws an ApiError unless `bytes` is a supported image within the limits. Reads only its header. */
+export async function validateScreenshot(bytes: Uint8Array): Promise<void> {
+  if (bytes.byteLength > MAX_SCREENSHOT_BYTES) {
+    throw new ApiError(413, 'image_too_large', 'This image is over 15 MB. Choose a smaller one.');
+  }
+  const metadata = await readMetadata(bytes);
+  if (!metadata || !SUPPORTED_FORMATS.includes(metadata.format)) {
+    throw new ApiError(415, 'unsupported_image', "This file isn't an image. Choose a PNG or JPEG.");
+  }
+  // Of the HEIF codecs, sharp decodes AV1 (AVIF) but not HEVC (HEIC).
+  if (metadata.compression === 'hevc') {
+    throw new ApiError(
+      415,
+      'unsupported_image',
+      "HEIC photos can't be read. Choose a PNG or JPEG.",
+    );
+  }
+  if (metadata.width * metadata.height > MAX_SCREENSHOT_PIXELS) {
+    const message = 'This image is over 40 megapixels. Choose a smaller one.';
+    throw new ApiError(413, 'image_too_large', message);
+  }
+}
+
+async function readMetadata(bytes: Uint8Array) {
+  try {
+    return await sharp(bytes, { limitInputPixels: false }).metadata();
+  } catch {
+    return undefined;
+  }
+}
