@@ -1,0 +1,72 @@
+/** Letters that Unicode does not decompose into a base letter and a mark. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ł: 'l',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+  ة: 'ه',
+  ى: 'ي',
+};
+const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+
+/** Articles, conjunctions, legal forms and kinds of venue, which sources add or omit freely. */
+const GENERIC_WORDS = new Set(
+  splitNameWords(`
+    the a and of at n le la les l de du des d et el los las del y il lo i di da e der die das und
+    ltd limited inc llc corp co company gmbh srl
+    restaurant restaurants restaurante ristorante restoran εστιατόριο ресторант ресторан مطعم מסעדת
+    cafe caffe coffee bar pub tavern taverna ταβέρνα bistro bistrot brasserie trattoria osteria
+    pizzeria taqueria bakery boulangerie deli delicatessen kitchen grill takeaway shop
+  `),
+);
+
+/**
+ * Returns `name` as lower-case words with one space between them, without accents or punctuation.
+ * "Rosa’s Café & Bar" becomes "rosas cafe and bar", and "L'Arpège" becomes "l arpege".
+ */
+export function foldName(name: string): string {
+  return name
+    .replace(/[™℠]/g, '')
+    .replace(/[’‘´`ʼʻ′]/g, "'")
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .normalize('NFC')
+    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(/[ァ-ヶ]/g, toHiragana)
+    .replace(/'(?!\p{L}{2})/gu, '')
+    .replace(/&/g, ' and ')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+export function splitNameWords(name: string): string[] {
+  return foldName(name).split(' ').filter(Boolean);
+}
+
+/** The folded name without spaces, which is also how a name reads in a handle or a hashtag. */
+export function toNameKey(name: string): string {
+  return splitNameWords(name).join('');
+}
+
+export function isGenericWord(foldedWord: string): boolean {
+  return GENERIC_WORDS.has(foldedWord);
+}
+
+/** Removes the generic words from `foldedWords`, unless all of them are generic. */
+export function getDistinctiveWords(foldedWords: string[]): string[] {
+  const distinctiveWords = foldedWords.filter((word) => !isGenericWord(word));
+  return distinctiveWords.length > 0 ? distinctiveWords : foldedWords;
+}
+
+function toHiragana(katakana: string): string {
+  return String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET);
+}
