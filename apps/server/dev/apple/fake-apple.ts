@@ -1,12 +1,69 @@
+import { appleCredentialSchema } from '@restaurant-list/core/apple-sign-in';
+import { DAY_MS } from '@restaurant-list/core/time';
+import { z } from 'zod';
 import type { AppleServices } from '../../src/apple/services';
 import type { Clock } from '../../src/clock';
 import type { Api } from '../../src/http/api';
+import { createFakeAppStore, type FakeAppStore } from './fake-app-store';
+import { createFakeAppleId, type FakeAppleId } from './fake-apple-id';
+
+const IOS_APP = { teamId: 'DEVTEAM000', bundleId: 'com.example.restaurantlist' };
+const APPLE_ACCOUNT_CLAIMS = {
+  sub: 'dev-apple-account',
+  email: 'apple@example.com',
+  email_verified: true,
+};
+
+const purchaseSchema = z.object({
+  productId: z.string(),
+  appAccountToken: z.uuid(),
+  dayCount: z.int().positive(),
+});
 
 export interface FakeApple {
   services: AppleServices;
-  /** Adds the routes that the app's dev store calls. */
+  appStore: FakeAppStore;
+  appleId: FakeAppleId;
+  /** Adds the routes that the app's dev entry calls. */
   registerRoutes(server: Api): void;
 }
 
-export const createFakeApple: (clock: Clock) => Promise<FakeApple> = () =>
-  Promise.resolve({ services: {}, registerRoutes() {} });
+export async function createFakeApple(clock: Clock): Promise<FakeApple> {
+  const appStore = await createFakeAppStore(IOS_APP.bundleId, clock);
+  const appleId = createFakeAppleId(IOS_APP, clock);
+
+  return {
+    services: { appStore: appStore.options, signIn: appleId.options, iosApp: IOS_APP },
+    appStore,
+    appleId,
+
+    registerRoutes(server) {
+      server.post(
+        '/dev/apple/purchases',
+        {
+          schema: {
+            hide: true,
+            body: purchaseSchema,
+            response: { 200: z.object({ signedTransaction: z.string() }) },
+          },
+        },
+        async (request) => {
+          const { productId, appAccountToken, dayCount } = request.body;
+          const expiresDate = clock.now().getTime() + dayCount * DAY_MS;
+          const transaction = appStore.buildTransaction({
+            productId,
+            appAccountToken,
+            expiresDate,
+          });
+          return { signedTransaction: await appStore.signTransaction(transaction) };
+        },
+      );
+
+      server.post(
+        '/dev/apple/credentials',
+        { schema: { hide: true, response: { 200: appleCredentialSchema } } },
+        () => appleId.createCredential(APPLE_ACCOUNT_CLAIMS),
+      );
+    },
+  };
+}

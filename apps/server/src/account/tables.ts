@@ -6,6 +6,8 @@ export interface AccountTables {
     email: string | null;
     displayName: Generated<string>;
     premiumUntil: Date | null;
+    /** What subscriptions alone provide. A later `premiumUntil` is an operator's grant. */
+    subscribedUntil: Date | null;
     importMonth: string;
     importsUsed: Generated<number>;
     /** The counter of the user's sync scope. */

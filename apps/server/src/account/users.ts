@@ -9,6 +9,11 @@ import type { AccountTables } from './tables';
 // The import month only moves forward, so it starts in the last time zone to reach a new month.
 const WESTERNMOST_TIME_ZONE = 'Etc/GMT+12';
 
+interface NewProfile {
+  email: string | null;
+  displayName?: string;
+}
+
 /** Throws a 401 when the account was deleted after the request's session check. */
 export async function getUser(database: Database, userId: string, now: Date): Promise<User> {
   const row = await database
@@ -19,20 +24,36 @@ export async function getUser(database: Database, userId: string, now: Date): Pr
   return toUser(row, now);
 }
 
-/** A null `email` always creates a user. */
 export async function findOrCreateUser(
   database: Database,
-  email: string | null,
+  email: string,
   now: Date,
 ): Promise<User> {
-  const row = await database
-    .insertInto('users')
-    .values({ email, importMonth: getCalendarMonth(now, WESTERNMOST_TIME_ZONE), createdAt: now })
+  const row = await buildUserInsert(database, { email }, now)
     // DO NOTHING would return no row for an existing user.
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-    .returningAll()
     .executeTakeFirstOrThrow();
   return toUser(row, now);
+}
+
+/** Returns undefined when `profile.email` already belongs to a user. */
+export async function createUser(
+  database: Database,
+  profile: NewProfile,
+  now: Date,
+): Promise<User | undefined> {
+  const row = await buildUserInsert(database, profile, now)
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .executeTakeFirst();
+  return row && toUser(row, now);
+}
+
+function buildUserInsert(database: Database, { email, displayName }: NewProfile, now: Date) {
+  const importMonth = getCalendarMonth(now, WESTERNMOST_TIME_ZONE);
+  return database
+    .insertInto('users')
+    .values({ email, displayName, importMonth, createdAt: now })
+    .returningAll();
 }
 
 function toUser(row: Selectable<AccountTables['users']>, now: Date): User {

@@ -3,12 +3,13 @@ import { z } from 'zod';
 import { findOrCreateUser } from '../account/users';
 import type { Api } from '../http/api';
 import { getClientNetwork } from '../http/client-network';
-import { clearSessionCookie, setSessionCookie } from './session-cookie';
-import { createSession, deleteSession } from './sessions';
+import { clearSessionCookie } from './session-cookie';
+import { deleteSession } from './sessions';
 import { createSignInCodes, type SignInCodesContext } from './sign-in-codes';
+import { startSession } from './start-session';
 
 export function registerAuthRoutes(api: Api, context: SignInCodesContext): void {
-  const { database, clock, settings } = context;
+  const { database, clock } = context;
   const signInCodes = createSignInCodes(context);
 
   api.post(
@@ -32,10 +33,7 @@ export function registerAuthRoutes(api: Api, context: SignInCodesContext): void 
     async (request, reply) => {
       const { email, code } = request.body;
       await signInCodes.verifyCode(email, code, getClientNetwork(request.ip));
-      const user = await findOrCreateUser(database, email, clock.now());
-      const token = await createSession(database, user.id, clock.now());
-      setSessionCookie(reply, token, settings.publicUrl);
-      return { token, user };
+      return startSession(context, reply, await findOrCreateUser(database, email, clock.now()));
     },
   );
 

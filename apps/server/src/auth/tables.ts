@@ -1,6 +1,16 @@
 import type { Generated } from 'kysely';
 
 export interface AuthTables {
+  appleIdentities: {
+    /** The identity token's `sub` claim. */
+    subject: string;
+    userId: string;
+    encryptedRefreshToken: string | null;
+  };
+  usedAppleNonces: {
+    nonceHash: string;
+    expiresAt: Date;
+  };
   authChallenges: {
     email: string;
     codeHash: Buffer;
