@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { sourceListSchema } from './map-source';
 import { placeDetailsSchema } from './place';
 
 export const MAX_PLACES_PER_IMPORT = 2000;
@@ -15,11 +14,18 @@ export type Selection = z.infer<typeof selectionSchema>;
 const destinationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('noList') }),
   z.object({ type: z.literal('existingList'), listId: z.uuid() }),
-  sourceListSchema.extend({ type: z.literal('newList') }),
   /** Each place goes to the lists that hold it in the source, which are created as needed. */
-  z.object({ type: z.literal('sourceLists') }),
+  z.object({
+    type: z.literal('sourceLists'),
+    /** Indexes of the MapSource's `lists` that the user does not want. */
+    excludedIndexes: z.array(z.int()).default([]),
+  }),
 ]);
 export type Destination = z.infer<typeof destinationSchema>;
+
+export function toDestination(listId: string | null): Destination {
+  return listId === null ? { type: 'noList' } : { type: 'existingList', listId };
+}
 
 /** The body of `POST /imports/:id/confirm`. */
 export const confirmationSchema = z.object({
@@ -35,6 +41,7 @@ export const SKIP_REASONS = [
   'notFound',
   'notSelected',
   'notAPlace',
+  'unreadableFile',
   'repeated',
   'alreadySaved',
 ] as const;

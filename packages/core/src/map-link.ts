@@ -3,8 +3,14 @@ import type { Coordinates } from './geo';
 
 const GOOGLE_HOST = /^(?:(www|maps|consent)\.)?google\.(?:com|(?:com?\.)?[a-z]{2})$/;
 const APPLE_HOST = /^(?:maps|guides)\.apple\.com$/;
-const SHORT_LINK =
-  /^(?:maps\.app\.goo\.gl|(?:app\.)?goo\.gl\/maps|g\.co\/kgs|share\.google|maps\.apple)\//;
+const SHORT_LINK_PREFIXES = [
+  'maps.app.goo.gl/',
+  'goo.gl/maps/',
+  'app.goo.gl/maps/',
+  'g.co/kgs/',
+  'share.google/',
+  'maps.apple/',
+];
 const LIST_ID = /(?:\/placelists\/list\/|!11m\d+!2s)([\w-]+)/;
 const FEATURE_ID = /(0x[\da-f]{1,16}):(0x[\da-f]{1,16})/gi;
 const PLACE_POSITION = /!3d(-?[\d.]+)!4d(-?[\d.]+)/g;
@@ -42,6 +48,12 @@ export function parseMapLink(text: string): MapLink | undefined {
   return undefined;
 }
 
+/** True for the hosts that the server may contact while it reads a map link. */
+export function isMapHost(hostname: string): boolean {
+  const isShortener = SHORT_LINK_PREFIXES.some((prefix) => prefix.startsWith(`${hostname}/`));
+  return isShortener || GOOGLE_HOST.test(hostname) || APPLE_HOST.test(hostname);
+}
+
 export function isAppleMapsUrl(url: string): boolean {
   return APPLE_HOST.test(new URL(url).hostname);
 }
@@ -50,7 +62,7 @@ function parseMapUrl(href: string): MapLink | undefined {
   const outerUrl = parseUrl(href);
   const url = outerUrl && (getWrappedUrl(outerUrl) ?? outerUrl);
   if (!url) return undefined;
-  if (SHORT_LINK.test(url.hostname + url.pathname)) {
+  if (SHORT_LINK_PREFIXES.some((prefix) => (url.hostname + url.pathname).startsWith(prefix))) {
     // A tracking parameter can turn the redirect into a script page. Prose adds punctuation.
     return { type: 'short', url: `https://${url.hostname}${url.pathname.replace(/[.,;!)]$/, '')}` };
   }

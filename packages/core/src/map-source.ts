@@ -23,13 +23,13 @@ export type MapSource = z.infer<typeof mapSourceSchema>;
 /** The parts of a Place that only Restaurant List's own export contains. */
 export const placeHistorySchema = placeSchema
   .pick({ tips: true, conflictingNotes: true, isClosed: true, source: true })
-  .extend({ visits: z.array(visitSchema.pick({ date: true, rating: true, comment: true })) });
+  .extend({ visits: z.array(visitSchema.omit({ providerPlaceId: true })) });
 export type PlaceHistory = z.infer<typeof placeHistorySchema>;
 
 /** What a list entry or file row adds to its Candidate. */
 export const sourceRowSchema = z.object({
-  /** False for a saved image, a drawn route or any other row that names no place. */
-  isPlace: z.boolean(),
+  /** Set for a row that cannot become a place, such as a saved image or a drawn route. */
+  skipReason: z.enum(['notAPlace', 'unreadableFile']).nullable(),
   address: z.string(),
   /** The rough position of a row without coordinates. It centres a search, and is never a pin. */
   near: coordinatesSchema.nullable(),
