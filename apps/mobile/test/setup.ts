@@ -12,6 +12,7 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Images: 'Images',
   GeoJSONSource: 'GeoJSONSource',
   Layer: 'Layer',
+  LogManager: { onLog: jest.fn() },
 }));
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },

@@ -1,0 +1,122 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import {
+  AttributionControl,
+  Layer,
+  Map,
+  Source,
+  type LayerProps,
+  type MapProps,
+  type MapRef,
+} from '@vis.gl/react-maplibre';
+import { Asset } from 'expo-asset';
+import * as maplibre from 'maplibre-gl';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MAX_ZOOM, wrapLongitude } from '../camera';
+import { MARKER_OUTLINE_LAYER_ID } from './layers';
+import { CAMERA_ANIMATION_MS, type MapCanvasProps } from './map-canvas-props';
+import { resolveMapPress } from './map-press';
+import { MARKER_IMAGES } from './marker-images';
+import { CLUSTER_OPTIONS } from './sources';
+
+// Extends a marker to the 44 points of a touch target.
+const PRESS_TOLERANCE = new maplibre.Point(4, 4);
+
+export function WebGlCanvas({
+  accessibilityLabel,
+  baseStyle,
+  layers,
+  markers,
+  highlights,
+  camera,
+  onCameraChange,
+  onPress,
+  onTileErrorChange,
+}: MapCanvasProps) {
+  const [map, setMap] = useState<MapRef | null>(null);
+  const [isIdle, setIsIdle] = useState(false);
+
+  useEffect(() => {
+    map?.getMap().setMissingStyleImageResolver((imageId) => addMarkerImage(map.getMap(), imageId));
+    map?.getMap().touchZoomRotate.disableRotation();
+  }, [map]);
+
+  useEffect(() => {
+    map?.flyTo({
+      center: camera,
+      zoom: camera.zoom,
+      duration: map.loaded() ? CAMERA_ANIMATION_MS : 0,
+    });
+  }, [map, camera]);
+
+  function handleClick({ target, point }: maplibre.MapMouseEvent) {
+    if (!target.getLayer(MARKER_OUTLINE_LAYER_ID)) return;
+    const [feature] = target.queryRenderedFeatures(
+      [point.sub(PRESS_TOLERANCE), point.add(PRESS_TOLERANCE)],
+      { layers: [MARKER_OUTLINE_LAYER_ID] },
+    );
+    void resolveMapPress(feature, target.getSource<maplibre.GeoJSONSource>('markers')).then(
+      onPress,
+    );
+  }
+
+  return (
+    <View
+      role="group"
+      aria-label={accessibilityLabel}
+      aria-busy={!isIdle}
+      style={StyleSheet.absoluteFill}
+    >
+      <Map
+        ref={setMap}
+        mapLib={maplibre}
+        workerUrl="/maplibre-gl-worker.mjs"
+        mapStyle={baseStyle as MapProps['mapStyle']}
+        initialViewState={{ latitude: camera.lat, longitude: camera.lng, zoom: camera.zoom }}
+        maxZoom={MAX_ZOOM}
+        maxPitch={0}
+        dragRotate={false}
+        attributionControl={false}
+        onClick={handleClick}
+        onMoveStart={() => setIsIdle(false)}
+        onMoveEnd={({ viewState: { latitude, longitude, zoom }, originalEvent }) =>
+          onCameraChange?.(
+            { lat: latitude, lng: wrapLongitude(longitude), zoom },
+            originalEvent !== undefined,
+          )
+        }
+        onIdle={({ target }) => setIsIdle(target.getSource('markers') !== undefined)}
+        onError={() => onTileErrorChange(true)}
+        onSourceData={({ sourceId, coord }) => {
+          if (coord && sourceId in baseStyle.sources) onTileErrorChange(false);
+        }}
+      >
+        <AttributionControl position="bottom-left" compact={false} />
+        <Source id="highlights" type="geojson" data={highlights}>
+          {layers.highlights.map((layer) => (
+            <Layer key={layer.id} {...(layer as LayerProps)} />
+          ))}
+        </Source>
+        <Source id="markers" type="geojson" data={markers} {...CLUSTER_OPTIONS}>
+          {layers.markers.map((layer) => (
+            <Layer key={layer.id} {...(layer as LayerProps)} />
+          ))}
+        </Source>
+        {layers.labels.length > 0 && (
+          <Source id="labels" type="geojson" data={markers} {...CLUSTER_OPTIONS}>
+            {layers.labels.map((layer) => (
+              <Layer key={layer.id} {...(layer as LayerProps)} beforeId={MARKER_OUTLINE_LAYER_ID} />
+            ))}
+          </Source>
+        )}
+      </Map>
+    </View>
+  );
+}
+
+async function addMarkerImage(map: maplibre.Map, imageId: string): Promise<void> {
+  const assetId = MARKER_IMAGES[imageId];
+  if (assetId === undefined) return;
+  const image = await map.loadImage(Asset.fromModule(assetId).uri);
+  if (!map.hasImage(imageId)) map.addImage(imageId, image.data);
+}
