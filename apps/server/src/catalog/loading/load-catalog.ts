@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import { reassignNeighbourhoods, writeAreas } from './area-queries';
+import { readBatches } from './batches';
+import type { CatalogSource } from './catalog-source';
+import { writePlaces, type PlaceOutcome } from './place-writer';
+
+const MAX_REPORTED_ERROR_COUNT = 20;
+
+export interface LoadReport {
+  counts: Record<PlaceOutcome | 'areas' | 'invalid', number>;
+  /** The first invalid rows, each with its position in the source and the reason. */
+  errors: string[];
+}
+
+export interface LoadOptions {
+  /** Runs after each batch is stored, with the totals so far and the ids of the batch's places. */
+  onBatch?: (report: LoadReport, placeIds: string[]) => void | Promise<void>;
+}
+
+/** Adds or updates the places and areas of `source`. Search keeps answering meanwhile. */
+export async function loadSource(
+  database: Database,
+  source: CatalogSource,
+  { onBatch }: LoadOptions = {},
+): Promise<LoadReport> {
+  const counts = { added: 0, updated: 0, unchanged: 0, joined: 0, areas: 0, invalid: 0 };
+  const errors: string[] = [];
+
+  for await (const batch of readBatches(source)) {
+    const changes = await database.transaction().execute(async (transaction) => {
+      // Concurrent loads take turns, or each would miss the other's duplicates.
+      await sql`select pg_advisory_xact_lock(hashtext('catalog'))`.execute(transaction);
+      await writeAreas(transaction, batch.areas);
+      return writePlaces(transaction, [...batch.recordsById.values()], source);
+    });
+    for (const { outcome } of changes) counts[outcome]++;
+    counts.areas += batch.areas.length;
+    counts.invalid += batch.errors.length;
+    errors.push(...batch.errors.slice(0, MAX_REPORTED_ERROR_COUNT - errors.length));
+    await onBatch?.(
+      { counts, errors },
+      changes.map(({ place }) => place.id),
+    );
+  }
+  return { counts, errors };
+}
+
+/** Completes one or more `loadSource` calls. */
+export async function finishLoad(database: Database, reports: LoadReport[]): Promise<void> {
+  if (reports.some(({ counts }) => counts.areas > 0)) await reassignNeighbourhoods(database);
+  // An index-only scan skips the table only for pages that a vacuum has marked visible.
+  await sql`vacuum (analyze) catalog_terms, catalog_places, catalog_areas`.execute(database);
+}

@@ -1,0 +1,108 @@
+import { isDeepStrictEqual } from 'node:util';
+import { classifyPlace } from '@restaurant-list/core/place-type';
+import type { Database } from '../../database/connection';
+import { loadGazetteer, type Gazetteer } from '../gazetteer';
+import { findMatchingRows, type CatalogPlaceRow } from '../place-matches';
+import { saveAttributions } from './attributions';
+import type { CatalogSource } from './catalog-source';
+import { deletePlaces, findPlacesById, insertPlaces, type NewPlace } from './place-queries';
+import type { PlaceRecord } from './place-record';
+
+export type PlaceOutcome = 'added' | 'updated' | 'unchanged' | 'joined';
+
+/** What one record does to the dataset: `place` is stored in place of `previous`. */
+export interface PlaceChange {
+  outcome: PlaceOutcome;
+  place: NewPlace;
+  previous?: CatalogPlaceRow;
+}
+
+/** Stores a batch of records. Call it in a transaction, so that a search never sees half of it. */
+export async function writePlaces(
+  transaction: Database,
+  records: PlaceRecord[],
+  source: CatalogSource,
+): Promise<PlaceChange[]> {
+  const gazetteer = await loadGazetteer();
+  const places = records.map((record) => toNewPlace(record, source.name, gazetteer));
+  const sourceNames = new Set(places.map((place) => place.source));
+  await saveAttributions(transaction, sourceNames, source.attribution);
+
+  // One source at a time, so that duplicates inside the batch are found like any others.
+  const changes = [];
+  for (const sourceName of sourceNames) {
+    const sourcePlaces = places.filter((place) => place.source === sourceName);
+    const sourceChanges = await planChanges(transaction, sourcePlaces);
+    await applyChanges(transaction, sourceChanges);
+    changes.push(...sourceChanges);
+  }
+  return changes;
+}
+
+function toNewPlace(record: PlaceRecord, defaultSource: string, gazetteer: Gazetteer): NewPlace {
+  const { approximate, ...fields } = record;
+  return {
+    ...fields,
+    ...classifyPlace(record.type, record.name),
+    source: /^([a-z][\w-]*):/i.exec(record.id)?.[1] ?? defaultSource,
+    city: record.city || (gazetteer.findNearestCity(record)?.name ?? ''),
+    hasOwnNeighbourhood: record.neighbourhood !== '',
+    isApproximate: approximate,
+  };
+}
+
+async function planChanges(database: Database, places: NewPlace[]): Promise<PlaceChange[]> {
+  const storedById = await findPlacesById(
+    database,
+    places.map(({ id }) => id),
+  );
+  const unknownPlaces = places.filter(({ id }) => !storedById.has(id));
+  const duplicates = await findMatchingRows(database, unknownPlaces);
+  const duplicatesById = new Map(unknownPlaces.map(({ id }, index) => [id, duplicates[index]]));
+
+  return places.map((place): PlaceChange => {
+    const stored = storedById.get(place.id);
+    if (stored) {
+      return {
+        outcome: isUnchanged(stored, place) ? 'unchanged' : 'updated',
+        place,
+        previous: stored,
+      };
+    }
+    const duplicate = duplicatesById.get(place.id);
+    if (duplicate && !duplicate.isApproximate) {
+      return { outcome: 'joined', place: fillMissingFields(duplicate, place), previous: duplicate };
+    }
+    return { outcome: 'added', place, previous: duplicate };
+  });
+}
+
+async function applyChanges(database: Database, changes: PlaceChange[]): Promise<void> {
+  const writes = changes.filter(
+    ({ place, previous }) => !previous || !isUnchanged(previous, place),
+  );
+  await deletePlaces(
+    database,
+    writes.flatMap(({ previous }) => previous?.rowId ?? []),
+  );
+  // Two records can join the same place.
+  const placesById = new Map(writes.map(({ place }) => [place.id, place]));
+  await insertPlaces(database, [...placesById.values()]);
+}
+
+function isUnchanged({ rowId, ...stored }: CatalogPlaceRow, place: NewPlace): boolean {
+  const neighbourhood = place.hasOwnNeighbourhood ? place.neighbourhood : stored.neighbourhood;
+  return isDeepStrictEqual(stored, { ...place, neighbourhood });
+}
+
+/** Keeps the first source's id, name and position, and takes what it lacks from `duplicate`. */
+function fillMissingFields({ rowId, ...stored }: CatalogPlaceRow, duplicate: NewPlace): NewPlace {
+  return {
+    ...stored,
+    ...classifyPlace(`${stored.type};${duplicate.type}`, stored.name),
+    address: stored.address || duplicate.address,
+    website: stored.website || duplicate.website,
+    phone: stored.phone || duplicate.phone,
+    instagram: stored.instagram || duplicate.instagram,
+  };
+}

@@ -1,0 +1,90 @@
+import { getDistanceMeters } from '@restaurant-list/core/geo';
+import { foldName } from '@restaurant-list/core/names';
+import type { PlaceDetails } from '@restaurant-list/core/place';
+import {
+  isSameRestaurant,
+  MAX_DUPLICATE_DISTANCE_METERS,
+  type NamedPosition,
+} from '@restaurant-list/core/same-restaurant';
+import { sql, type Selectable } from 'kysely';
+import type { Database } from '../database/connection';
+import { toCatalogDetails } from './catalog-place';
+import { getBoundingBox } from './cells';
+import { getDistinctiveKey, truncateTerm } from './search-terms';
+import type { CatalogTables } from './tables';
+
+/** How far a record that is marked `approximate` may be from the restaurant. */
+const MAX_APPROXIMATE_DISTANCE_METERS = 600;
+
+export type CatalogPlaceRow = Selectable<CatalogTables['catalogPlaces']>;
+
+interface MatchTarget extends NamedPosition {
+  /** Records of this source never match. */
+  source?: string;
+}
+
+/** For each target, the nearest dataset record that is the same restaurant. Runs one query. */
+export async function findCatalogMatches(
+  database: Database,
+  targets: NamedPosition[],
+): Promise<(PlaceDetails | undefined)[]> {
+  const rows = await findMatchingRows(database, targets);
+  return rows.map((row) => row && toCatalogDetails(row));
+}
+
+export async function findMatchingRows(
+  database: Database,
+  targets: MatchTarget[],
+): Promise<(CatalogPlaceRow | undefined)[]> {
+  const candidatesByTarget = targets.map((): CatalogPlaceRow[] => []);
+  for (const { targetIndex, ...row } of await findCandidateRows(database, targets)) {
+    candidatesByTarget[targetIndex]?.push(row);
+  }
+  return targets.map((target, index) =>
+    candidatesByTarget[index]
+      ?.sort(
+        (first, second) => getDistanceMeters(target, first) - getDistanceMeters(target, second),
+      )
+      .find((row) => isMatchingRow(target, row)),
+  );
+}
+
+function isMatchingRow(target: NamedPosition, row: CatalogPlaceRow): boolean {
+  const maxDistanceMeters = row.isApproximate
+    ? MAX_APPROXIMATE_DISTANCE_METERS
+    : MAX_DUPLICATE_DISTANCE_METERS;
+  return [row.name, ...row.altNames].some((name) =>
+    isSameRestaurant(target, { name, lat: row.lat, lng: row.lng }, maxDistanceMeters),
+  );
+}
+
+async function findCandidateRows(database: Database, targets: MatchTarget[]) {
+  const lookups = targets.flatMap((target, index) => {
+    const foldedName = foldName(target.name);
+    const keys = new Set([foldedName.replaceAll(' ', ''), getDistinctiveKey(foldedName)]);
+    const box = getBoundingBox(target, MAX_APPROXIMATE_DISTANCE_METERS);
+    return [...keys].map((key) => ({
+      index,
+      key: truncateTerm(key),
+      source: target.source,
+      ...box,
+    }));
+  });
+  // The limit bounds the result for a degenerate dataset, and makes each lookup an index scan.
+  const { rows } = await sql<CatalogPlaceRow & { targetIndex: number }>`
+    select lookup.index as target_index, place.*
+    from json_to_recordset(${JSON.stringify(lookups)}) as lookup (
+      index integer, key text, source text, west real, south real, east real, north real
+    )
+    cross join lateral (
+      select catalog_places.*
+      from catalog_terms join catalog_places on row_id = place_row_id
+      where term = lookup.key
+        and catalog_terms.lat between lookup.south and lookup.north
+        and catalog_terms.lng between lookup.west and lookup.east
+        and catalog_places.source is distinct from lookup.source
+      limit 100
+    ) place
+  `.execute(database);
+  return rows;
+}

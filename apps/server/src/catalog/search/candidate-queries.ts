@@ -1,0 +1,74 @@
+import type pg from 'pg';
+import type { CatalogPlace } from '../catalog-place';
+import type { IndexScan } from './index-scans';
+
+export interface SearchCandidate extends CatalogPlace {
+  attribution: string | null;
+}
+
+/** A worldwide scan stops after this many index entries, whatever the size of the dataset. */
+const MAX_WORLDWIDE_ENTRY_COUNT = 300;
+
+const MATCHES_PATTERNS = `(scan.patterns is null or name_key like all (scan.patterns))`;
+const BEST_ROWS = `
+  order by
+    abs(length(name_key) - scan."keyLength") > 1,
+    point(entry.lng * scan."lngScale", entry.lat) <-> scan.origin
+  limit scan."rowLimit"`;
+
+const FIND_CANDIDATES_SQL = `
+  with scan as (
+    select *, point(lng * "lngScale", lat) as origin
+    from json_to_recordset($1) as (
+      "minTerm" text, "maxTerm" text, "rowLimit" integer, patterns text[], "keyLength" integer,
+      cells integer[], lat float8, lng float8, "lngScale" float8
+    )
+  )
+  select
+    id, name, alt_names as "altNames", address, lat, lng, type, cuisine, city, neighbourhood,
+    website, phone, instagram,
+    (select attribution from catalog_sources where name = source) as attribution
+  from catalog_places
+  where row_id = any (array(
+    select place_row_id from scan cross join lateral (
+      select place_row_id from catalog_terms entry
+      where cell = any (scan.cells) and term between scan."minTerm" and scan."maxTerm"
+        and ${MATCHES_PATTERNS}
+      ${BEST_ROWS}
+    ) nearby
+    where scan.cells is not null
+    union all
+    select place_row_id from scan cross join lateral (
+      select place_row_id from (
+        select place_row_id, lat, lng, name_key from catalog_terms
+        where term between scan."minTerm" and scan."maxTerm"
+        order by term limit ${MAX_WORLDWIDE_ENTRY_COUNT}
+      ) entry
+      where ${MATCHES_PATTERNS}
+      ${BEST_ROWS}
+    ) worldwide
+    where scan.cells is null
+  ))`;
+
+/** Runs all of `scans` in one round trip. It uses the driver, as Kysely cannot prepare a statement. */
+export async function findCandidates(
+  pool: pg.Pool,
+  scans: IndexScan[],
+): Promise<SearchCandidate[]> {
+  if (scans.length === 0) return [];
+  const { rows } = await pool.query<SearchCandidate>({
+    name: 'find-search-candidates',
+    text: FIND_CANDIDATES_SQL,
+    values: [JSON.stringify(scans)],
+  });
+  return rows;
+}
+
+export async function hasPlacesInCells(pool: pg.Pool, cells: number[]): Promise<boolean> {
+  const { rows } = await pool.query({
+    name: 'find-occupied-cell',
+    text: 'select cell from catalog_terms where cell = any ($1) order by cell limit 1',
+    values: [cells],
+  });
+  return rows.length > 0;
+}
