@@ -68,7 +68,10 @@ export const editSchema = z.discriminatedUnion('type', [
   defineEdit('list.removeEntries', { listId: idSchema, providerPlaceIds }),
   defineEdit('list.moveEntries', { listId: idSchema, targetListId: idSchema, providerPlaceIds }),
 
-  defineEdit('visit.log', { visit: visitSchema, timeZone: timeZoneSchema }),
+  defineEdit('visit.log', {
+    visit: visitSchema.extend({ id: idSchema }),
+    timeZone: timeZoneSchema,
+  }),
   defineEdit('visit.update', {
     visitId: idSchema,
     changes: visitSchema.pick({ date: true, rating: true, comment: true }).partial(),

@@ -16,8 +16,8 @@ export interface ScopeTransaction {
   database: Database;
   userId: string;
   now: Date;
-  /** Locks those of `listIds` that exist. */
-  lockLists(listIds: string[]): Promise<void>;
+  /** Locks those of `listIds` that exist, and returns their ids. */
+  lockLists(listIds: string[]): Promise<string[]>;
   /** Returns the version for one changed row. The commit notifies the user's devices. */
   incrementUserVersion(): number;
   /** Returns the version for one changed row of a locked list. The commit notifies its viewers. */
@@ -66,16 +66,15 @@ async function runWithLocks<Result>(
     userId,
     now,
     async lockLists(listIds) {
-      const unlockedIds = [...new Set(listIds)].filter((id) => !lockedListVersions.has(id));
-      if (unlockedIds.length === 0) return;
       const lists = await database
         .selectFrom('lists')
         .select(['id', 'version'])
-        .where(equalsAny('id', unlockedIds))
+        .where(equalsAny('id', listIds))
         .orderBy('id')
         .forNoKeyUpdate()
         .execute();
       for (const { id, version } of lists) lockedListVersions.set(id, version);
+      return lists.map((list) => list.id);
     },
     incrementUserVersion: () => ++userVersion,
     incrementListVersion(listId) {

@@ -1,0 +1,57 @@
+import type { Edit } from '@restaurant-list/core/edit';
+import { replaceNote } from '@restaurant-list/core/place-merge';
+import { addSavedPlacesToList, moveEntries, removeEntries } from '../lists/entry-service';
+import { createList, deleteList, updateList } from '../lists/list-service';
+import { correctSavedPlace, deletePlaces, savePlaces, updatePlace } from '../places/place-service';
+import { deleteVisit, logVisit, updateVisit } from '../visits/visit-service';
+import type { ScopeTransaction } from './scope-transaction';
+
+/** Applies an edit that the user made at `createdAt`, or throws an ApiError to refuse it. */
+export function applyEdit(
+  transaction: ScopeTransaction,
+  edit: Edit,
+  createdAt: string,
+): Promise<unknown> {
+  switch (edit.type) {
+    case 'place.save':
+      return savePlaces(transaction, [{ ...edit, createdAt }]);
+    case 'place.setNote':
+    case 'place.chooseNote':
+      return updatePlace(transaction, edit.providerPlaceId, (place) => replaceNote(place, edit));
+    case 'place.setCuisine':
+    case 'place.setClosed': {
+      const { type, providerPlaceId, ...fields } = edit;
+      return updatePlace(transaction, providerPlaceId, (place) => ({ ...place, ...fields }));
+    }
+    case 'place.correct':
+      return correctSavedPlace(transaction, edit.providerPlaceId, edit.details);
+    case 'place.delete':
+      return deletePlaces(transaction, edit.providerPlaceIds);
+    case 'list.create':
+      return createList(transaction, edit);
+    case 'list.update':
+      return updateList(transaction, edit);
+    case 'list.delete':
+      return deleteList(transaction, edit.listId);
+    case 'list.addEntries':
+      return addSavedPlacesToList(transaction, edit);
+    case 'list.removeEntries':
+      return removeEntries(transaction, edit.listId, edit.providerPlaceIds);
+    case 'list.moveEntries':
+      return moveEntries(transaction, edit);
+    case 'visit.log':
+      return logVisit(transaction, edit);
+    case 'visit.update':
+      return updateVisit(transaction, edit);
+    case 'visit.delete':
+      return deleteVisit(transaction, edit.visitId);
+    case 'user.setDisplayName':
+      return setDisplayName(transaction, edit.displayName);
+  }
+}
+
+async function setDisplayName(transaction: ScopeTransaction, displayName: string): Promise<void> {
+  const { database, userId } = transaction;
+  await database.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
+  transaction.incrementUserVersion();
+}
