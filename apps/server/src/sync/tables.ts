@@ -31,6 +31,7 @@ export interface CollectionTables {
     shareToken: string | null;
     inviteToken: string | null;
     followerCount: Generated<number>;
+    ownerLastSeenAt: Date | null;
     /** The counter of the list's sync scope. */
     version: Generated<number>;
     createdAt: Date;

@@ -50,6 +50,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       share_token text unique,
       invite_token text unique,
       follower_count integer not null default 0,
+      owner_last_seen_at timestamptz,
       version bigint not null default 0,
       created_at timestamptz not null,
       updated_at timestamptz not null
