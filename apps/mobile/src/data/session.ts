@@ -1,7 +1,8 @@
 import type { SignInResponse } from '@restaurant-list/core/auth';
 import { userSchema, type User } from '@restaurant-list/core/user';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { defineDeviceValue } from './storage';
+import { defineDeviceValue, DEVICE_STORE_ID } from './storage';
+import { subscribeToOtherTabs } from './tabs';
 import { saveToken } from './token-store';
 
 export const storedSessionUser = defineDeviceValue('sessionUser', userSchema);
@@ -15,7 +16,7 @@ export interface Session {
 }
 
 export function createSessionStore(): StoreApi<Session> {
-  return createStore((setState) => ({
+  const store = createStore<Session>((setState) => ({
     user: storedSessionUser.load(),
     async startSession({ token, user }) {
       await saveToken(token);
@@ -28,4 +29,10 @@ export function createSessionStore(): StoreApi<Session> {
       await saveToken(null);
     },
   }));
+  // Tabs share one cookie, so they sign in and out together.
+  subscribeToOtherTabs(DEVICE_STORE_ID, () => {
+    const user = storedSessionUser.load();
+    if (user?.id !== store.getState().user?.id) store.setState({ user });
+  });
+  return store;
 }

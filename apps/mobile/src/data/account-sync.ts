@@ -1,0 +1,87 @@
+import { syncResponseSchema, type SyncRequest } from '@restaurant-list/core/sync';
+import type { User } from '@restaurant-list/core/user';
+import { focusManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { showErrorToast } from '../ui/toast';
+import type { ApiClient } from './api-client';
+import { cacheStore } from './cache-store';
+import { subscribeToConnectivity } from './connectivity';
+import { storedSessionUser } from './session';
+import { getAccountStoreId, openStore } from './storage';
+import { createSyncEngine, type SyncEngine } from './sync/sync-engine';
+import { createSyncScheduler } from './sync/sync-scheduler';
+import { runExclusively, subscribeToOtherTabs } from './tabs';
+
+export interface AccountSync extends Pick<
+  SyncEngine,
+  'store' | 'submitEdit' | 'undoEdit' | 'endUndo' | 'discardRefusedText'
+> {
+  /** Syncs in the background. */
+  requestSync: () => void;
+  /** Resolves once the server has every edit and the device is current. Ends a pending undo. */
+  syncNow: () => Promise<void>;
+  /** Keeps syncing until the returned function is called. */
+  start: () => () => void;
+}
+
+/** Connects the sync engine to this device's storage, network and lifecycle. */
+export function createAccountSync(user: User, api: ApiClient): AccountSync {
+  async function sendRequest(body: SyncRequest) {
+    const response = await api.requestJson({
+      method: 'POST',
+      path: '/sync',
+      body,
+      schema: syncResponseSchema,
+    });
+    // A late response would write the account back to a device that was wiped.
+    if (!isSignedIn()) throw new Error('The session ended during the sync request');
+    return response;
+  }
+
+  function isSignedIn(): boolean {
+    return storedSessionUser.load()?.id === user.id;
+  }
+
+  const accountStoreId = getAccountStoreId(user.id);
+  const engine = createSyncEngine({
+    user,
+    accountStore: openStore(accountStoreId),
+    cacheStore,
+    sendRequest,
+    getTimeMs: () => Date.now(),
+    generateId: randomUUID,
+    onRefusal: (reason) => showErrorToast('Change not saved', reason),
+  });
+  const scheduler = createSyncScheduler(() => runExclusively(engine.sync));
+  const { requestSync } = scheduler;
+
+  return {
+    ...engine,
+    requestSync,
+
+    submitEdit(edit) {
+      engine.submitEdit(edit);
+      requestSync();
+    },
+
+    endUndo() {
+      engine.endUndo();
+      requestSync();
+    },
+
+    syncNow() {
+      engine.endUndo();
+      return scheduler.runSync();
+    },
+
+    start() {
+      const stopFunctions = [
+        scheduler.start(),
+        subscribeToConnectivity((isOnline) => isOnline && requestSync()),
+        focusManager.subscribe((isFocused) => isFocused && requestSync()),
+        subscribeToOtherTabs(accountStoreId, engine.reloadOutbox),
+      ];
+      return () => stopFunctions.forEach((stop) => stop());
+    },
+  };
+}
