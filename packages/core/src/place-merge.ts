@@ -17,6 +17,8 @@ export interface PlaceSave {
   /** An import may pass up to MAX_TIP_LENGTH characters. */
   note?: string;
   tips?: Tip[];
+  /** This and `isClosed` apply only to a place that is not saved yet. */
+  conflictingNotes?: string[];
   isClosed?: boolean;
 }
 
@@ -26,7 +28,7 @@ export function mergePlaceSave(savedPlace: Place | undefined, save: PlaceSave): 
   const place = savedPlace ?? {
     ...details,
     note: '',
-    conflictingNotes: [],
+    conflictingNotes: selectConflictingNotes(note, save.conflictingNotes ?? []),
     tips: [],
     isClosed,
     source,

@@ -59,7 +59,9 @@ function applyListChanges(replica: Replica, { lists, listChanges }: SyncResponse
     entriesByListId.set(listId, baseEntries.withoutKeys(deletedProviderPlaceIds).withRows(entries));
     listCursors[listId] = cursor;
   }
-  return { entriesByListId, listCursors };
+  const isUnchanged =
+    listChanges.length === 0 && entriesByListId.size === replica.entriesByListId.size;
+  return { entriesByListId: isUnchanged ? replica.entriesByListId : entriesByListId, listCursors };
 }
 
 /** Every response repeats the user and the manifest, and an equal copy must not cause a render. */
