@@ -1,5 +1,1 @@
-import { TabScreen } from '../../../ui/tab-screen';
-
-export default function MapRoute() {
-  return <TabScreen title="Map">{null}</TabScreen>;
-}
+export { MapScreen as default } from '../../../features/map/map-screen';
