@@ -1,5 +1,1 @@
-import { TabScreen } from '../../../ui/tab-screen';
-
-export default function ListsRoute() {
-  return <TabScreen title="Lists">{null}</TabScreen>;
-}
+export { ListsScreen as default } from '../../../features/lists/lists-screen';

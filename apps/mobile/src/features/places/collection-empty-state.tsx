@@ -1,0 +1,31 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useHasSynced } from '../../data/collection-hooks';
+import { OFFLINE_MESSAGE, useIsOnline } from '../../data/connectivity';
+import { EmptyState } from '../../ui/empty-state';
+import { Spinner } from '../../ui/spinner';
+import { spacing } from '../../ui/theme';
+
+/** An EmptyState that waits for the first download, before which emptiness is unknown. */
+export function CollectionEmptyState(props: ComponentProps<typeof EmptyState>) {
+  const hasSynced = useHasSynced();
+  const isOnline = useIsOnline();
+  if (hasSynced) return <EmptyState {...props} />;
+
+  return isOnline ? (
+    <View style={styles.loading}>
+      <Spinner size="large" />
+    </View>
+  ) : (
+    <EmptyState
+      glyph={CloudOff}
+      title={OFFLINE_MESSAGE}
+      message="Reconnect to bring your places to this device."
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
+});
