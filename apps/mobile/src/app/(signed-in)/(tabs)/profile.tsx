@@ -1,5 +1,1 @@
-import { TabScreen } from '../../../ui/tab-screen';
-
-export default function ProfileRoute() {
-  return <TabScreen title="Profile">{null}</TabScreen>;
-}
+export { ProfileScreen as default } from '../../../features/profile/profile-screen';

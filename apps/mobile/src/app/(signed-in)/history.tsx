@@ -1,0 +1,1 @@
+export { FoodHistoryScreen as default } from '../../features/visits/food-history-screen';

@@ -1,0 +1,1 @@
+export { YearInReviewScreen as default } from '../../features/year-in-review/year-in-review-screen';

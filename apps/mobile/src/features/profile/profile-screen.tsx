@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/row';
+import { ScrollContent } from '../../ui/scroll-content';
+import { Section } from '../../ui/section';
+import { TabScreen } from '../../ui/tab-screen';
+import { SignOutRow } from '../sync/sign-out-row';
+import { ProfileSummary } from './profile-summary';
+
+export function ProfileScreen() {
+  return (
+    <TabScreen title="Profile">
+      <ScrollContent>
+        <ProfileSummary />
+        <Section>
+          <Row
+            title="Food history"
+            leading={<Icon glyph={Utensils} color="tint" />}
+            hasChevron
+            onPress={() => router.push('/history')}
+          />
+          <Row
+            title="Year in Review"
+            leading={<Icon glyph={Sparkles} color="tint" />}
+            hasChevron
+            onPress={() => router.push('/year-in-review')}
+          />
+        </Section>
+        <Section title="Account">
+          <SignOutRow />
+        </Section>
+      </ScrollContent>
+    </TabScreen>
+  );
+}
