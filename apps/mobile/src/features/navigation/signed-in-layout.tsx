@@ -2,7 +2,6 @@ import { Redirect, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { AccountProvider } from '../../data/account-provider';
 import { useSession } from '../../data/app-provider';
-import { IncomingShareListener } from '../imports/incoming-share-listener';
 import { TransactionListener } from '../premium/transaction-listener';
 import { LiveUpdateListener } from '../sharing/live-update-listener';
 import { SyncNotices } from '../sync/sync-notices';
@@ -24,7 +23,6 @@ export function SignedInLayout() {
       <SyncNotices />
       <LiveUpdateListener />
       <TransactionListener />
-      <IncomingShareListener />
     </AccountProvider>
   );
 }

@@ -1,3 +1,0 @@
-export function IncomingShareListener() {
-  return null;
-}
