@@ -11,25 +11,31 @@ import { commonStyles, createStylesHook, radii, spacing } from './theme';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Fills the screen's height, for children that scroll by themselves. */
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, isFullHeight, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} justifyContent="flex-end" onClose={onClose}>
       <View
-        style={[styles.sheet, { marginTop: insets.top + spacing.xl, paddingBottom: insets.bottom }]}
+        style={[
+          styles.sheet,
+          isFullHeight && styles.fill,
+          { marginTop: insets.top + spacing.xl, paddingBottom: insets.bottom },
+        ]}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+          <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
             {title}
           </Text>
           <IconButton label="Close" glyph={X} color="secondaryText" onPress={onClose} />
         </View>
-        <ScrollContent>{children}</ScrollContent>
+        {isFullHeight ? children : <ScrollContent>{children}</ScrollContent>}
       </View>
     </Overlay>
   );
@@ -50,5 +56,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
+  fill: { flex: 1 },
 }));

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Coordinates } from '@restaurant-list/core/geo';
 import { placeNameSchema, type PlaceDetails } from '@restaurant-list/core/place';
+import type { NamedPosition } from '@restaurant-list/core/same-restaurant';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +20,8 @@ const formSchema = z.object({ name: placeNameSchema });
 interface PinFormProps {
   initialName: string;
   initialCoordinates?: Coordinates;
-  onSubmit: (details: PlaceDetails) => void;
+  /** `pin` is what the user entered; `details` may be the dataset's record that it matches. */
+  onSubmit: (details: PlaceDetails, pin: NamedPosition) => void;
   onCancel?: () => void;
 }
 
@@ -32,7 +34,7 @@ export function PinForm({ initialName, initialCoordinates, onSubmit, onCancel }:
     defaultValues: { name: initialName },
   });
   const submitForm = handleSubmit(async ({ name }) => {
-    if (position) onSubmit(await resolvePin(api, name, position));
+    if (position) onSubmit(await resolvePin(api, name, position), { name, ...position });
   });
 
   return (

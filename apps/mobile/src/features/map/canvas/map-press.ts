@@ -18,8 +18,8 @@ export async function resolveMapPress(
   feature: Feature | undefined,
   source: ClusterSource | null | undefined,
 ): Promise<MapPress> {
-  if (!feature || !source) return selectMarkers([]);
-  if (!feature.properties?.cluster) return selectMarkers([feature]);
+  if (!feature) return selectMarkers([]);
+  if (!feature.properties?.cluster || !source) return selectMarkers([feature]);
 
   const { geometry, properties } = feature as Feature<Point, ClusterProperties>;
   const expansionZoom = await source.getClusterExpansionZoom(properties.cluster_id);
