@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppProvider } from '../src/data/app-provider';
 import type { Services } from '../src/data/services';
 import { storedSessionUser } from '../src/data/session';
+import { requestAppleCredential } from '../src/features/auth/apple-credential';
 
 interface RenderAppOptions {
   path?: string;
@@ -49,7 +50,13 @@ export async function renderApp({
     return result instanceof Response ? result : new Response(JSON.stringify(result));
   });
 
-  const allServices = { apiUrl: 'http://localhost', ...services };
+  const allServices: Services = {
+    apiUrl: 'http://localhost',
+    legalUrls: {},
+    subscriptions: null,
+    requestAppleCredential,
+    ...services,
+  };
   return renderRouter('./src/app', {
     initialUrl: path,
     wrapper: ({ children }) => <AppProvider services={allServices}>{children}</AppProvider>,

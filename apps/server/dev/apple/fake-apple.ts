@@ -1,5 +1,4 @@
 import { appleCredentialSchema } from '@restaurant-list/core/apple-sign-in';
-import { DAY_MS } from '@restaurant-list/core/time';
 import { z } from 'zod';
 import type { AppleServices } from '../../src/apple/services';
 import type { Clock } from '../../src/clock';
@@ -13,12 +12,6 @@ const APPLE_ACCOUNT_CLAIMS = {
   email: 'apple@example.com',
   email_verified: true,
 };
-
-const purchaseSchema = z.object({
-  productId: z.string(),
-  appAccountToken: z.uuid(),
-  dayCount: z.int().positive(),
-});
 
 export interface FakeApple {
   services: AppleServices;
@@ -39,24 +32,9 @@ export async function createFakeApple(clock: Clock): Promise<FakeApple> {
 
     registerRoutes(server) {
       server.post(
-        '/dev/apple/purchases',
-        {
-          schema: {
-            hide: true,
-            body: purchaseSchema,
-            response: { 200: z.object({ signedTransaction: z.string() }) },
-          },
-        },
-        async (request) => {
-          const { productId, appAccountToken, dayCount } = request.body;
-          const expiresDate = clock.now().getTime() + dayCount * DAY_MS;
-          const transaction = appStore.buildTransaction({
-            productId,
-            appAccountToken,
-            expiresDate,
-          });
-          return { signedTransaction: await appStore.signTransaction(transaction) };
-        },
+        '/dev/apple/transactions',
+        { schema: { hide: true, body: z.looseObject({}), response: { 200: z.string() } } },
+        (request) => appStore.signTransaction(appStore.buildTransaction(request.body)),
       );
 
       server.post(

@@ -48,6 +48,15 @@ export async function createUser(
   return row && toUser(row, now);
 }
 
+/** Foreign keys delete or anonymize every row that references the user. */
+export function deleteUser(database: Database, userId: string): Promise<Pick<User, 'email'>> {
+  return database
+    .deleteFrom('users')
+    .where('id', '=', userId)
+    .returning('email')
+    .executeTakeFirstOrThrow();
+}
+
 function buildUserInsert(database: Database, { email, displayName }: NewProfile, now: Date) {
   const importMonth = getCalendarMonth(now, WESTERNMOST_TIME_ZONE);
   return database

@@ -46,3 +46,7 @@ export async function consumeChallenge(
     .executeTakeFirst();
   return numDeletedRows === 1n;
 }
+
+export async function deleteChallenge(database: Database, email: string): Promise<void> {
+  await database.deleteFrom('authChallenges').where('email', '=', email).execute();
+}

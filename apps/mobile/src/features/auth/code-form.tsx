@@ -12,18 +12,20 @@ import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-text-field';
 import { Text } from '../../ui/text';
 import { showSuccessToast } from '../../ui/toast';
+import type { CodeChallenge } from './pending-sign-in';
 import { getSignInErrorMessage } from './sign-in-error';
 import { useCodeRequest } from './use-code-request';
 
 const formSchema = z.object({ code: signInCodeSchema });
 
 interface CodeFormProps {
-  email: string;
+  challenge: CodeChallenge;
   onSignedIn: (response: SignInResponse) => Promise<void>;
   onCancel: () => void;
 }
 
-export function CodeForm({ email, onSignedIn, onCancel }: CodeFormProps) {
+export function CodeForm({ challenge, onSignedIn, onCancel }: CodeFormProps) {
+  const { email, joinToken } = challenge;
   const api = useApi();
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),
@@ -33,8 +35,8 @@ export function CodeForm({ email, onSignedIn, onCancel }: CodeFormProps) {
     mutationFn: (code: string) =>
       api.requestJson({
         method: 'POST',
-        path: '/auth/otp',
-        body: { email, code },
+        path: joinToken ? '/auth/apple/join' : '/auth/otp',
+        body: { ...challenge, code },
         schema: signInResponseSchema,
       }),
     onSuccess: onSignedIn,
@@ -48,6 +50,11 @@ export function CodeForm({ email, onSignedIn, onCancel }: CodeFormProps) {
 
   return (
     <>
+      {joinToken !== undefined && (
+        <Text color="secondaryText">
+          This email already has an account. Confirm it once to use it with Sign in with Apple.
+        </Text>
+      )}
       <Text>
         We sent a code to <Text variant="headline">{email}</Text>
       </Text>

@@ -3,8 +3,15 @@ import { MINUTE_MS } from '@restaurant-list/core/time';
 import { z } from 'zod';
 import { defineDeviceValue } from '../../data/storage';
 
-const pendingSignInSchema = z.object({
+const codeChallengeSchema = z.object({
   email: z.string(),
+  /** Present when the code joins an Apple identity to the email's account. */
+  joinToken: z.string().optional(),
+});
+export type CodeChallenge = z.infer<typeof codeChallengeSchema>;
+
+const pendingSignInSchema = z.object({
+  challenge: codeChallengeSchema,
   returnPath: z.string(),
   expiresAtMs: z.number(),
 });
@@ -18,9 +25,9 @@ export function loadPendingSignIn(): PendingSignIn | undefined {
   return pendingSignIn && pendingSignIn.expiresAtMs > Date.now() ? pendingSignIn : undefined;
 }
 
-export function savePendingSignIn(email: string, returnPath: string): void {
+export function savePendingSignIn(challenge: CodeChallenge, returnPath: string): void {
   const expiresAtMs = Date.now() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
-  storedPendingSignIn.save({ email, returnPath, expiresAtMs });
+  storedPendingSignIn.save({ challenge, returnPath, expiresAtMs });
 }
 
 export function clearPendingSignIn(): void {

@@ -1,14 +1,21 @@
 import type { SignInResponse } from '@restaurant-list/core/auth';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSession } from '../../data/app-provider';
 import { ScrollContent } from '../../ui/scroll-content';
 import { createStylesHook, spacing } from '../../ui/theme';
+import { DeletionNotice, setDeletionNotice } from '../account/deletion-notice';
+import { AppleSignInButton } from './apple-sign-in-button';
 import { CodeForm } from './code-form';
 import { EmailForm } from './email-form';
-import { clearPendingSignIn, loadPendingSignIn, savePendingSignIn } from './pending-sign-in';
+import {
+  clearPendingSignIn,
+  loadPendingSignIn,
+  savePendingSignIn,
+  type CodeChallenge,
+} from './pending-sign-in';
 import { WelcomeHero } from './welcome-hero';
 
 // Anything else, such as `//example.com`, would redirect to another site.
@@ -18,23 +25,24 @@ export function SignInScreen({ returnPath = '' }: { returnPath?: string }) {
   const styles = useStyles();
   const { user, startSession } = useSession();
   const [resumedSignIn] = useState(loadPendingSignIn);
-  const [email, setEmail] = useState(resumedSignIn?.email);
+  const [challenge, setChallenge] = useState(resumedSignIn?.challenge);
   const destination = APP_PATH_PATTERN.test(returnPath)
     ? returnPath
     : (resumedSignIn?.returnPath ?? '/');
 
-  function showCodeForm(recipient: string) {
-    savePendingSignIn(recipient, destination);
-    setEmail(recipient);
+  function showCodeForm(newChallenge: CodeChallenge) {
+    savePendingSignIn(newChallenge, destination);
+    setChallenge(newChallenge);
   }
 
   function showEmailForm() {
     clearPendingSignIn();
-    setEmail(undefined);
+    setChallenge(undefined);
   }
 
   async function completeSignIn(response: SignInResponse) {
     clearPendingSignIn();
+    setDeletionNotice(null);
     await startSession(response);
   }
 
@@ -43,12 +51,22 @@ export function SignInScreen({ returnPath = '' }: { returnPath?: string }) {
     <SafeAreaView style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <ScrollContent>
+          <DeletionNotice />
           <WelcomeHero />
           <View style={styles.form}>
-            {email === undefined ? (
-              <EmailForm onCodeSent={showCodeForm} />
+            {challenge === undefined ? (
+              <>
+                <EmailForm onCodeSent={(email) => showCodeForm({ email })} />
+                {Platform.OS === 'ios' && (
+                  <AppleSignInButton onSignedIn={completeSignIn} onJoinRequired={showCodeForm} />
+                )}
+              </>
             ) : (
-              <CodeForm email={email} onSignedIn={completeSignIn} onCancel={showEmailForm} />
+              <CodeForm
+                challenge={challenge}
+                onSignedIn={completeSignIn}
+                onCancel={showEmailForm}
+              />
             )}
           </View>
         </ScrollContent>

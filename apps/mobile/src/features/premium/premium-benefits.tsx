@@ -1,0 +1,49 @@
+import { FREE_IMPORT_CAP, FREE_LIST_CAP } from '@restaurant-list/core/plan';
+import List from 'lucide-react-native/icons/list';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Users from 'lucide-react-native/icons/users';
+import { View } from 'react-native';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { createStylesHook, radii, spacing } from '../../ui/theme';
+
+const BENEFITS = [
+  { glyph: List, title: 'Unlimited lists', detail: `The free plan has ${FREE_LIST_CAP}` },
+  {
+    glyph: Sparkles,
+    title: 'Unlimited magic imports',
+    detail: `The free plan has ${FREE_IMPORT_CAP} a month`,
+  },
+  { glyph: Users, title: 'Collaborative lists', detail: 'Your friends join for free' },
+];
+
+export function PremiumBenefits() {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <Text role="heading" variant="largeTitle">
+        Keep every tip
+      </Text>
+      {BENEFITS.map(({ glyph, title, detail }) => (
+        <View key={title} style={styles.benefit}>
+          <View style={styles.badge}>
+            <Icon glyph={glyph} color="tint" />
+          </View>
+          <View style={styles.labels}>
+            <Text variant="headline">{title}</Text>
+            <Text variant="subhead" color="secondaryText">
+              {detail}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { gap: spacing.lg },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  badge: { padding: spacing.md, borderRadius: radii.round, backgroundColor: colors.tintFill },
+  labels: { flex: 1 },
+}));
