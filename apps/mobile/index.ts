@@ -1,8 +1,10 @@
 import { start } from './src/start';
 import { getApiUrl } from './src/data/api-url';
+import { enableOfflineLaunch } from './src/data/offline-launch';
 import { requestAppleCredential } from './src/features/auth/apple-credential';
 import { createStoreSubscriptions } from './src/features/premium/store-subscriptions';
 
+enableOfflineLaunch();
 start({
   apiUrl: getApiUrl(),
   legalUrls: {
