@@ -1,3 +1,8 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useApi } from '../../data/app-provider';
+import { getActivityQueryOptions } from './activity-query';
+
 export function useUnreadActivityCount(): number {
-  return 0;
+  const { data } = useInfiniteQuery(getActivityQueryOptions(useApi()));
+  return data?.pages[0]?.unreadCount ?? 0;
 }

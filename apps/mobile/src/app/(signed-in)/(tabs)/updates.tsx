@@ -1,5 +1,1 @@
-import { TabScreen } from '../../../ui/tab-screen';
-
-export default function ActivityRoute() {
-  return <TabScreen title="Activity">{null}</TabScreen>;
-}
+export { ActivityScreen as default } from '../../../features/activity/activity-screen';

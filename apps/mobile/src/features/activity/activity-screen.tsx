@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import Bell from 'lucide-react-native/icons/bell';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { StyleSheet, View } from 'react-native';
+import { useApi } from '../../data/app-provider';
+import { OFFLINE_MESSAGE, useIsOnline } from '../../data/connectivity';
+import { getErrorMessage } from '../../data/error-message';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { GroupedItem } from '../../ui/grouped-item';
+import { Spinner } from '../../ui/spinner';
+import { TabScreen } from '../../ui/tab-screen';
+import { commonStyles, spacing } from '../../ui/theme';
+import { QueryStatus } from '../sharing/query-status';
+import { getActivityQueryOptions } from './activity-query';
+import { ActivityRow } from './activity-row';
+import { useMarkActivitySeen } from './use-mark-activity-seen';
+import { useNowMs } from './use-now-ms';
+
+export function ActivityScreen() {
+  return (
+    <TabScreen title="Activity">
+      <ActivityFeed />
+    </TabScreen>
+  );
+}
+
+function ActivityFeed() {
+  const query = useInfiniteQuery(getActivityQueryOptions(useApi()));
+  const items = query.data?.pages.flatMap((page) => page.items);
+  const isOnline = useIsOnline();
+  const nowMs = useNowMs();
+  useMarkActivitySeen(items?.[0]?.addedAt);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  if (!items) return <QueryStatus query={query} />;
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        glyph={Bell}
+        title="Nothing new yet"
+        message="Follow a friend's list or build one together, and new places show up here."
+      />
+    );
+  }
+  return (
+    <View style={styles.feed}>
+      {(!isOnline || query.isError) && (
+        <View style={styles.banner}>
+          <Banner
+            glyph={CloudOff}
+            message={isOnline ? getErrorMessage(query.error) : OFFLINE_MESSAGE}
+            action={
+              isOnline && (
+                <Button label="Retry" variant="plain" onPress={() => void query.refetch()} />
+              )
+            }
+          />
+        </View>
+      )}
+      <FlashList
+        data={items}
+        extraData={nowMs}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (
+          <GroupedItem isFirst={index === 0} isLast={index === items.length - 1}>
+            <ActivityRow item={item} nowMs={nowMs} />
+          </GroupedItem>
+        )}
+        contentContainerStyle={styles.content}
+        // By default, FlashList inserts a new first item above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+        onEndReached={loadNextPage}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  feed: { flex: 1 },
+  content: { paddingVertical: spacing.lg },
+  banner: { ...commonStyles.contentColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});
