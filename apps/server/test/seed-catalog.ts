@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createRecordSource } from '../src/catalog/loading/catalog-source';
+import { toPlaceRows } from '../src/catalog/loading/catalog-source';
 import { loadSource } from '../src/catalog/loading/load-catalog';
 import type { PlaceRecordInput } from '../src/catalog/loading/place-record';
 import type { DatabaseConnection } from '../src/database/connection';
@@ -12,7 +12,10 @@ export async function seedCatalog(
   records: SeedRecord[],
 ): Promise<string[]> {
   const recordsWithIds = records.map((record) => ({ id: `test:${randomUUID()}`, ...record }));
-  const { errors } = await loadSource(database, createRecordSource('test', recordsWithIds));
+  const { errors } = await loadSource(database, {
+    name: 'test',
+    rows: toPlaceRows(recordsWithIds),
+  });
   if (errors.length > 0) throw new Error(`Invalid catalog records:\n${errors.join('\n')}`);
   return recordsWithIds.map(({ id }) => id);
 }

@@ -10,12 +10,23 @@ const MIN_POPULATION_WITH_ALIASES = 50_000;
 const MAX_CITY_DISTANCE_METERS = 30_000;
 
 /** Column indexes in GeoNames' tab-separated format. */
-const COLUMNS = { name: 1, aliases: 3, lat: 4, lng: 5, featureCode: 7, country: 8, population: 14 };
+const COLUMNS = {
+  name: 1,
+  aliases: 3,
+  lat: 4,
+  lng: 5,
+  featureCode: 7,
+  country: 8,
+  region: 10,
+  population: 14,
+};
 
 export interface City extends Coordinates {
   name: string;
   /** ISO 3166-1 alpha-2. */
   country: string;
+  /** GeoNames' code for the state or province, such as "CA". */
+  region: string;
   population: number;
   /** True for a section of a larger city, such as Kreuzberg. */
   isDistrict: boolean;
@@ -92,8 +103,10 @@ async function* readCities(): AsyncGenerator<{ city: City; aliases: string[] }> 
     if (population < MIN_POPULATION) continue;
 
     const city = {
-      name: fields[COLUMNS.name] ?? '',
+      // A copy, because a substring would keep the file's text in memory.
+      name: structuredClone(fields[COLUMNS.name] ?? ''),
       country: fields[COLUMNS.country] ?? '',
+      region: fields[COLUMNS.region] ?? '',
       lat: Number(fields[COLUMNS.lat]),
       lng: Number(fields[COLUMNS.lng]),
       population,

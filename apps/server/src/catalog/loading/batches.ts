@@ -1,5 +1,5 @@
-import type { z } from 'zod';
-import type { Area, CatalogSource, SourceRow } from './catalog-source';
+import { SetupError } from '../../command';
+import { createInvalidRow, type Area, type CatalogSource, type SourceRow } from './catalog-source';
 import { placeRecordSchema, type PlaceRecord } from './place-record';
 
 const BATCH_ROW_COUNT = 2000;
@@ -14,7 +14,7 @@ export interface Batch {
 /** Validates the rows of `source` and groups them, so that memory is constant at any size. */
 export async function* readBatches(source: CatalogSource): AsyncGenerator<Batch> {
   let batch = createBatch();
-  for await (const row of source.rows) {
+  for await (const row of readRows(source)) {
     addRow(batch, row);
     if (batch.recordsById.size + batch.areas.length + batch.errors.length === BATCH_ROW_COUNT) {
       yield batch;
@@ -24,11 +24,14 @@ export async function* readBatches(source: CatalogSource): AsyncGenerator<Batch>
   yield batch;
 }
 
-export function describeIssues({ issues }: z.ZodError): string {
-  return issues
-    .slice(0, 3)
-    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
-    .join('; ');
+async function* readRows({ name, rows }: CatalogSource): AsyncGenerator<SourceRow> {
+  try {
+    yield* rows;
+  } catch (error) {
+    // A failed fetch has its reason in `cause`.
+    const { message } = ((error as Error).cause ?? error) as Error;
+    throw new SetupError(`Cannot read ${name}: ${message}`, { cause: error });
+  }
 }
 
 function createBatch(): Batch {
@@ -48,7 +51,7 @@ function addRow(batch: Batch, row: SourceRow): void {
 function addRecord(batch: Batch, label: string, input: unknown): void {
   const { data: record, error } = placeRecordSchema.safeParse(input);
   if (error) {
-    batch.errors.push(`${label}: ${describeIssues(error)}`);
+    addRow(batch, createInvalidRow(label, error));
   } else if (batch.recordsById.has(record.id)) {
     batch.errors.push(
       `${label}: id: ${JSON.stringify(record.id)} is already used by an earlier row`,

@@ -1,4 +1,7 @@
 import type { MultiPolygon, Point, Polygon } from 'geojson';
+import type { ZodError } from 'zod';
+
+const MAX_REASON_COUNT = 3;
 
 /** A neighbourhood. */
 export interface Area {
@@ -22,9 +25,13 @@ export interface CatalogSource {
   rows: AsyncIterable<SourceRow> | Iterable<SourceRow>;
 }
 
-export function createRecordSource(name: string, records: unknown[]): CatalogSource {
-  return {
-    name,
-    rows: records.map((record, index) => ({ kind: 'place', label: `record ${index + 1}`, record })),
-  };
+export function toPlaceRows(records: unknown[]): SourceRow[] {
+  return records.map((record, index) => ({ kind: 'place', label: `record ${index + 1}`, record }));
+}
+
+export function createInvalidRow(label: string, { issues }: ZodError): SourceRow {
+  const reasons = issues
+    .slice(0, MAX_REASON_COUNT)
+    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message));
+  return { kind: 'invalid', label, reason: reasons.join('; ') };
 }
