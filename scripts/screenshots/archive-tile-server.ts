@@ -28,7 +28,7 @@ export async function startArchiveTileServer(archivePath: string) {
     },
   );
 
-  const url = await server.listen({ host: '127.0.0.1' });
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
   return {
     environment: { MAP_STYLE_URL: `${url}/styles/light`, MAP_STYLE_URL_DARK: `${url}/styles/dark` },
     stop: () => server.close(),
