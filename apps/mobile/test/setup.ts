@@ -23,3 +23,4 @@ jest.mock('expo-location', () => ({
 }));
 require('@shopify/flash-list/jestSetup');
 require('react-native-gesture-handler/jestSetup');
+globalThis.WebSocket = require('./fake-web-socket').FakeWebSocket;
