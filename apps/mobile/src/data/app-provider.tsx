@@ -1,9 +1,10 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { createApiClient, type ApiClient } from './api-client';
 import type { Services } from './services';
 import { createSessionStore, type Session } from './session';
+import { retryPendingRevocation } from './session-revocation';
 import { loadToken } from './token-store';
 
 interface AppContextValue {
@@ -17,6 +18,7 @@ const AppContext = createContext<AppContextValue | null>(null);
 
 export function AppProvider({ services, children }: { services: Services; children: ReactNode }) {
   const [value] = useState(() => createContextValue(services));
+  useEffect(() => retryPendingRevocation(value.api), [value]);
   return (
     <AppContext value={value}>
       <QueryClientProvider client={value.queryClient}>{children}</QueryClientProvider>

@@ -1,14 +1,12 @@
-import { SECOND_MS } from '@restaurant-list/core/time';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useEraseAccount, useSyncEngine } from '../../data/account-provider';
 import { useApi } from '../../data/app-provider';
+import { revokeSession } from '../../data/session-revocation';
 import { Dialog } from '../../ui/dialog';
 import { formatCount } from '../../ui/format';
 import { Row } from '../../ui/row';
 import { Spinner } from '../../ui/spinner';
-
-const SIGN_OUT_TIMEOUT_MS = 5 * SECOND_MS;
 
 export function SignOutRow() {
   const api = useApi();
@@ -16,13 +14,7 @@ export function SignOutRow() {
   const eraseAccount = useEraseAccount();
   const [unsavedCount, setUnsavedCount] = useState(0);
 
-  // The device is wiped even when the server cannot be reached.
-  const signOut = useMutation({
-    mutationFn: () =>
-      api.requestText({ method: 'DELETE', path: '/auth/session', timeoutMs: SIGN_OUT_TIMEOUT_MS }),
-    onSettled: eraseAccount,
-  });
-
+  const signOut = useMutation({ mutationFn: () => revokeSession(api), onSettled: eraseAccount });
   const sendEdits = useMutation({
     async mutationFn() {
       if (store.getState().unsentMutations.length > 0) await syncNow();
