@@ -4,7 +4,7 @@ export const METERS_PER_DEGREE = 111_195;
 
 // The index is split into half-degree cells, so a search costs the same at any dataset size.
 const CELLS_PER_DEGREE = 2;
-const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
+export const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 /** Keeps the number of cells small near the poles, where meridians converge. */
 const MIN_LONGITUDE_SCALE = 0.2;
 
