@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { sourceRowSchema } from './map-source';
-import { placeDetailsSchema } from './place';
+import { placeDetailsSchema, type PlaceDetails } from './place';
 
 /** One restaurant or file row that an import found, as the review screen shows it. */
 export const candidateSchema = z.object({
@@ -19,3 +19,11 @@ export const candidateSchema = z.object({
   row: sourceRowSchema.optional(),
 });
 export type Candidate = z.infer<typeof candidateSchema>;
+
+/** Selects `place` as the match. The previous match stays available as an alternative. */
+export function replaceMatch(candidate: Candidate, place: PlaceDetails): Candidate {
+  const alternatives = [candidate.match ?? [], candidate.alternatives]
+    .flat()
+    .filter(({ providerPlaceId }) => providerPlaceId !== place.providerPlaceId);
+  return { ...candidate, match: place, selected: true, alternatives };
+}

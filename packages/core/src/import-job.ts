@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { candidateSchema } from './candidate';
 import { coordinatesSchema } from './geo';
 import { importSummarySchema } from './import-confirmation';
+import { parseMapLink } from './map-link';
 import { mapSourceSchema } from './map-source';
 import { textSchema } from './text';
 import { timestampSchema, timeZoneSchema } from './time';
@@ -10,12 +11,19 @@ export const MAX_IMPORT_TEXT_LENGTH = 20_000;
 export const MAX_SCREENSHOT_COUNT = 10;
 export const MAX_SCREENSHOT_BYTES = 15 * 1024 * 1024;
 
+/** More text than this around a link is a caption that only mentions the link. */
+export const MAX_LINK_COMMENT_LENGTH = 280;
+
+/** Instagram and Google answer a browser's User-Agent with an empty script page. */
+export const PAGE_REQUEST_HEADERS = { 'user-agent': 'RestaurantList/1.0', 'accept-language': 'en' };
+
 export const UNREADABLE_POST_MESSAGE = "Couldn't read this post — try a screenshot";
 export const TOO_MANY_SCREENSHOTS_MESSAGE = `Choose at most ${MAX_SCREENSHOT_COUNT} screenshots`;
-export const SCREENSHOT_TOO_LARGE_MESSAGE = 'A screenshot can be at most 15 MB';
+export const SCREENSHOT_TOO_LARGE_MESSAGE = 'This image is over 15 MB. Choose a smaller one.';
 
-/** The `code` of the 402 response, and the `errorCode` of a job that a parallel import outran. */
+/** The `code` of the 402 response, and the `errorCode` of a job that reached review past the cap. */
 export const IMPORT_CAP_CODE = 'import_cap_reached';
+export const IMPORT_CAP_MESSAGE = "You've used this month's free magic imports";
 
 export const RUNNING_STATUSES = ['queued', 'reading', 'matching'] as const;
 export type RunningStatus = (typeof RUNNING_STATUSES)[number];
@@ -72,4 +80,10 @@ export function isRunningStatus(status: ImportStatus): status is RunningStatus {
 /** Only magic imports count toward the monthly cap. */
 export function isMagicImport(kind: ImportKind): boolean {
   return kind !== 'mapList';
+}
+
+/** Decides how pasted or shared `text` is imported. */
+export function getImportKind(text: string): ImportRequest['kind'] {
+  const comment = text.replace(/https?:\/\/\S+/gi, '');
+  return comment.length <= MAX_LINK_COMMENT_LENGTH && parseMapLink(text) ? 'mapList' : 'social';
 }

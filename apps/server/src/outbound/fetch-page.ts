@@ -1,3 +1,4 @@
+import { PAGE_REQUEST_HEADERS } from '@restaurant-list/core/import-job';
 import { SECOND_MS } from '@restaurant-list/core/time';
 import { decodeBuffer } from 'encoding-sniffer';
 import type { OutboundFetch } from './outbound-fetch';
@@ -7,9 +8,6 @@ const MAX_REDIRECT_COUNT = 5;
 export const MAX_PAGE_BYTES = 5 * 1024 * 1024;
 
 const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
-
-// Instagram and Google answer a browser's User-Agent with an empty script page.
-const REQUEST_HEADERS = { 'user-agent': 'RestaurantList/1.0', 'accept-language': 'en' };
 
 /** No page arrived: the address was refused, the network failed or a limit was exceeded. */
 export class PageFetchError extends Error {}
@@ -54,7 +52,7 @@ async function followRedirects(
 
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount++) {
     if (!isAllowedHost(url.hostname)) throw new Error('isAllowedHost refused the hostname');
-    const response = await outboundFetch(url, { headers: REQUEST_HEADERS, signal });
+    const response = await outboundFetch(url, { headers: PAGE_REQUEST_HEADERS, signal });
     const { status, headers } = response;
     const contentType = headers.get('content-type') ?? '';
     const location = headers.get('location');

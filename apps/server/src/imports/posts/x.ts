@@ -1,0 +1,40 @@
+import { textContent } from 'domutils';
+import { z } from 'zod';
+import { findElements, getVisibleText, parseHtml } from './html';
+import { parseJson, UnreadablePostError, type PageFetcher, type PostReader } from './post-reader';
+
+const STATUS_PATH = /^\/(\w+)(?:\/web)?\/status\/(\d{1,20})/;
+
+const tweetSchema = z.object({ __typename: z.literal('Tweet'), text: z.string() });
+const oembedSchema = z.object({ html: z.string() });
+
+export const xReader: PostReader = {
+  domains: ['x.com', 'twitter.com', 'cdn.syndication.twimg.com'],
+
+  async readPost(fetcher, { pathname }) {
+    const [, authorHandle, id] = STATUS_PATH.exec(pathname) ?? [];
+    if (!id) throw new UnreadablePostError();
+
+    const url = `https://x.com/${authorHandle}/status/${id}`;
+    const text = (await readSyndicatedText(fetcher, id)) ?? (await readOembedText(fetcher, url));
+    if (text === undefined) throw new UnreadablePostError();
+    return { url, format: 'caption', text, authorHandle, taggedPlaces: [] };
+  },
+};
+
+async function readSyndicatedText(fetcher: PageFetcher, id: string): Promise<string | undefined> {
+  // The formula of X's own embed script.
+  const token = ((Number(id) / 1e15) * Math.PI).toString(36).replace(/[0.]/g, '');
+  const reply = await fetcher(
+    `https://cdn.syndication.twimg.com/tweet-result?id=${id}&token=${token}`,
+  );
+  const tweet = parseJson(tweetSchema, reply?.text);
+  // `text` is HTML-escaped.
+  return tweet && textContent(parseHtml(tweet.text));
+}
+
+async function readOembedText(fetcher: PageFetcher, url: string): Promise<string | undefined> {
+  const reply = await fetcher(`https://publish.x.com/oembed?url=${encodeURIComponent(url)}`);
+  const oembed = parseJson(oembedSchema, reply?.text);
+  return oembed && getVisibleText(findElements(parseHtml(oembed.html), 'p'));
+}

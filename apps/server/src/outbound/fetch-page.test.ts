@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { gzipSync } from 'node:zlib';
+import { expect, onTestFinished, test } from 'vitest';
+import { createFakeSites, redirectTo } from '../../test/fake-sites';
+import { fetchPage, MAX_PAGE_BYTES, PageFetchError } from './fetch-page';
+import type { OutboundFetch } from './outbound-fetch';
+
+const FIRST_URL = new URL('https://first.example/');
+
+/** Returns a fetch that sends every request to a loopback server. */
+async function startSite(handleRequest: RequestListener): Promise<OutboundFetch> {
+  const server = createServer(handleRequest);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => server.close().closeAllConnections());
+  const { port } = server.address() as AddressInfo;
+  return (_url, init) => fetch(`http://127.0.0.1:${port}`, init);
+}
+
+test('redirects are followed, and an http link is upgraded', async () => {
+  const { outboundFetch } = createFakeSites({
+    'https://first.example/': redirectTo('http://second.example/a'),
+    'https://second.example/a': redirectTo('/b'),
+    'https://second.example/b': 'Menu',
+  });
+  const page = await fetchPage(outboundFetch, FIRST_URL);
+  expect([page.url.href, page.text]).toEqual(['https://second.example/b', 'Menu']);
+});
+
+test('a redirect loop fails', async () => {
+  const { outboundFetch } = createFakeSites({ 'https://first.example/': redirectTo('/') });
+  await expect(fetchPage(outboundFetch, FIRST_URL)).rejects.toThrow(PageFetchError);
+});
+
+test('a redirect to a host that is not allowed is never requested', async () => {
+  const { outboundFetch, requestedUrls } = createFakeSites({
+    'https://first.example/': redirectTo('https://second.example/'),
+  });
+  const isAllowedHost = (hostname: string) => hostname === 'first.example';
+
+  await expect(fetchPage(outboundFetch, FIRST_URL, { isAllowedHost })).rejects.toThrow(
+    PageFetchError,
+  );
+  expect(requestedUrls).toEqual(['https://first.example/']);
+});
+
+test('the body is decoded with its declared charset', async () => {
+  const headers = { 'content-type': 'text/html; charset=ISO-8859-1' };
+  const outboundFetch = async () => new Response(Buffer.from('Crêperie', 'latin1'), { headers });
+  expect((await fetchPage(outboundFetch, FIRST_URL)).text).toBe('Crêperie');
+});
+
+test('the size limit applies after decompression', async () => {
+  const outboundFetch = await startSite((_request, response) => {
+    response.writeHead(200, { 'content-encoding': 'gzip' });
+    response.end(gzipSync(Buffer.alloc(MAX_PAGE_BYTES + 1)));
+  });
+  await expect(fetchPage(outboundFetch, FIRST_URL)).rejects.toMatchObject({
+    cause: { message: expect.stringContaining('exceeds') },
+  });
+});
+
+test('the timeout applies to a body that never ends', async () => {
+  const outboundFetch = await startSite((_request, response) => response.write('<html>'));
+  await expect(fetchPage(outboundFetch, FIRST_URL, { timeoutMs: 100 })).rejects.toMatchObject({
+    cause: { name: 'TimeoutError' },
+  });
+});
