@@ -1,0 +1,1 @@
+export { ImportHubScreen as default } from '../../features/imports/import-hub-screen';

@@ -1,0 +1,111 @@
+import { replaceMatch, type Candidate } from '@restaurant-list/core/candidate';
+import { toDestination, type ImportSummary } from '@restaurant-list/core/import-confirmation';
+import type { ImportJob } from '@restaurant-list/core/import-job';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useSyncEngine } from '../../data/account-provider';
+import { getErrorMessage } from '../../data/error-message';
+import { Button } from '../../ui/button';
+import { formatCount } from '../../ui/format';
+import { Screen } from '../../ui/screen';
+import { ScrollContent } from '../../ui/scroll-content';
+import { Section } from '../../ui/section';
+import { showErrorToast, showSuccessToast } from '../../ui/toast';
+import { ListPicker } from '../lists/list-picker';
+import { useImportConfirmation } from '../map-import/use-import-confirmation';
+import { CandidateRow } from './candidate-row';
+import { MatchPicker } from './match-picker';
+import { useReviewDraft } from './use-review-draft';
+
+/** From this many candidates, such as an article's, the header can tick or clear them all. */
+const MIN_BULK_SELECTION_COUNT = 5;
+
+export function CandidateReview({ job }: { job: ImportJob }) {
+  const [candidates, setCandidates] = useReviewDraft(job);
+  const [candidateToChange, setCandidateToChange] = useState<Candidate>();
+  const [listId, setListId] = useState<string | null>(null);
+  const confirmation = useImportConfirmation(job.id);
+  const { requestSync } = useSyncEngine();
+  // Reaching review has changed the monthly counter in the cached user.
+  useEffect(() => requestSync(), [requestSync]);
+
+  const selections = candidates.flatMap(({ selected, match }, index) =>
+    selected && match ? [{ index, place: match }] : [],
+  );
+  const hasSelection = selections.length > 0;
+
+  function updateCandidate(previous: Candidate, next: Candidate) {
+    setCandidates(candidates.map((candidate) => (candidate === previous ? next : candidate)));
+  }
+
+  function toggleAll() {
+    setCandidates(
+      candidates.map((candidate) => ({
+        ...candidate,
+        selected: !hasSelection && candidate.match !== null,
+      })),
+    );
+  }
+
+  function addPlaces() {
+    confirmation.mutate(
+      { selections, destination: toDestination(listId) },
+      {
+        onSuccess: showOnMap,
+        onError: (error) => showErrorToast("Couldn't add places", getErrorMessage(error)),
+      },
+    );
+  }
+
+  return (
+    <Screen
+      title="Review"
+      headerActions={
+        candidates.length >= MIN_BULK_SELECTION_COUNT && (
+          <Button label={hasSelection ? 'Clear' : 'Tick all'} variant="plain" onPress={toggleAll} />
+        )
+      }
+      footer={
+        <Button
+          label={hasSelection ? `Add ${formatCount(selections.length, 'place')}` : 'Add places'}
+          isDisabled={!hasSelection}
+          isLoading={confirmation.isPending}
+          onPress={addPlaces}
+        />
+      }
+    >
+      <ScrollContent>
+        <Section title={`Found ${formatCount(candidates.length, 'restaurant')}`}>
+          {candidates.map((candidate, index) => (
+            <CandidateRow
+              key={index}
+              candidate={candidate}
+              onToggle={() =>
+                updateCandidate(candidate, { ...candidate, selected: !candidate.selected })
+              }
+              onChangeMatch={() => setCandidateToChange(candidate)}
+            />
+          ))}
+        </Section>
+        <ListPicker listId={listId} onChange={setListId} />
+      </ScrollContent>
+      {candidateToChange && (
+        <MatchPicker
+          candidate={candidateToChange}
+          onPick={(place) => {
+            updateCandidate(candidateToChange, replaceMatch(candidateToChange, place));
+            setCandidateToChange(undefined);
+          }}
+          onClose={() => setCandidateToChange(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function showOnMap({ importedCount }: ImportSummary): void {
+  showSuccessToast(
+    importedCount > 0 ? `Added ${formatCount(importedCount, 'place')}` : 'Already on your map',
+  );
+  router.dismissTo('/');
+}
