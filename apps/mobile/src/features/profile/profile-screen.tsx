@@ -6,6 +6,10 @@ import { Row } from '../../ui/row';
 import { ScrollContent } from '../../ui/scroll-content';
 import { Section } from '../../ui/section';
 import { TabScreen } from '../../ui/tab-screen';
+import { DeleteAccountRow } from '../account/delete-account-row';
+import { ExportRows } from '../export/export-rows';
+import { PlanSection } from '../premium/plan-section';
+import { DisplayNameRow } from '../sharing/display-name-row';
 import { SignOutRow } from '../sync/sign-out-row';
 import { ProfileSummary } from './profile-summary';
 
@@ -28,8 +32,14 @@ export function ProfileScreen() {
             onPress={() => router.push('/year-in-review')}
           />
         </Section>
+        <PlanSection />
+        <Section title="Your data">
+          <ExportRows />
+        </Section>
         <Section title="Account">
+          <DisplayNameRow />
           <SignOutRow />
+          <DeleteAccountRow />
         </Section>
       </ScrollContent>
     </TabScreen>

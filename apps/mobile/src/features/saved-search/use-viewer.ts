@@ -3,7 +3,7 @@ import { summarizeVisits } from '@restaurant-list/core/rating';
 import { useMemo } from 'react';
 import { usePlacesById, useVisits } from '../../data/collection-hooks';
 import { useLocation } from '../location/use-location';
-import { useValueWhileFocused } from './use-value-while-focused';
+import { useValueWhileFocused } from '../map/use-value-while-focused';
 
 export function useViewer(): Viewer {
   const placesById = useValueWhileFocused(usePlacesById());
