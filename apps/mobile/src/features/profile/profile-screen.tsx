@@ -8,6 +8,7 @@ import { Section } from '../../ui/section';
 import { TabScreen } from '../../ui/tab-screen';
 import { DeleteAccountRow } from '../account/delete-account-row';
 import { ExportRows } from '../export/export-rows';
+import { ImportUsageRow } from '../imports/import-usage-row';
 import { PlanSection } from '../premium/plan-section';
 import { DisplayNameRow } from '../sharing/display-name-row';
 import { SignOutRow } from '../sync/sign-out-row';
@@ -33,7 +34,8 @@ export function ProfileScreen() {
           />
         </Section>
         <PlanSection />
-        <Section title="Your data">
+        <Section title="Import and export">
+          <ImportUsageRow />
           <ExportRows />
         </Section>
         <Section title="Account">
