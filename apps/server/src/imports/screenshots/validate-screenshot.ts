@@ -1,15 +1,11 @@
 import { ApiError } from '@restaurant-list/core/api-error';
 import sharp from 'sharp';
 
-export const MAX_SCREENSHOT_BYTES = 15 * 1024 * 1024;
 const MAX_SCREENSHOT_PIXELS = 40_000_000;
 const SUPPORTED_FORMATS = ['png', 'jpeg', 'webp', 'gif', 'heif'];
 
-/** Throws an ApiError unless `bytes` is a supported image within the limits. Reads only its header. */
+/** Throws an ApiError unless `bytes` is an image that can be read. Decodes only its header. */
 export async function validateScreenshot(bytes: Uint8Array): Promise<void> {
-  if (bytes.byteLength > MAX_SCREENSHOT_BYTES) {
-    throw new ApiError(413, 'image_too_large', 'This image is over 15 MB. Choose a smaller one.');
-  }
   const metadata = await readMetadata(bytes);
   if (!metadata || !SUPPORTED_FORMATS.includes(metadata.format)) {
     throw new ApiError(415, 'unsupported_image', "This file isn't an image. Choose a PNG or JPEG.");

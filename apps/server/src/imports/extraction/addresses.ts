@@ -1,0 +1,80 @@
+import { splitNameWords } from '@restaurant-list/core/names';
+import { distance } from 'fastest-levenshtein';
+import type { Span } from './tokens';
+import { createWordSet } from './vocabulary';
+
+const TYPES_AFTER_NAME =
+  'street|st|avenue|ave|av|road|rd|boulevard|blvd|lane|ln|drive|dr|place|pl|plaza|square|sq|' +
+  'parkway|pkwy|highway|hwy|turnpike|tpke|court|ct|terrace|row|way|yard|walk|quay|straße|strasse|str';
+const TYPES_BEFORE_NAME =
+  'rue|avenue|ave|av|boulevard|bd|quai|passage|impasse|via|viale|piazza|corso|calle|avenida|' +
+  'calzada|carrer|paseo|rua|phố|đường';
+const TYPE_SUFFIXES = 'straße|strasse|str|allee|platz|damm|ufer|weg|gade|vej|gatan|straat|laan';
+
+const NUMBER = String.raw`\d{1,5}(?:[-–]\d{1,3})?[a-z]?`;
+const WORD = String.raw`(?!(?:at|in|on|to|for|from|and|is|a|this|best) )[\p{L}\d'’-]{1,20}\.?`;
+const ADDRESS_PATTERN = new RegExp(
+  String.raw`(?<![\p{L}\d$£€#/.])(?:${[
+    String.raw`${NUMBER},? {1,2}(?:${WORD} ){1,3}?(?:${TYPES_AFTER_NAME})`,
+    String.raw`${NUMBER},? (?:${TYPES_BEFORE_NAME})\.? (?:\p{L}{1,3} ){0,2}${WORD}`,
+    String.raw`(?:${TYPES_BEFORE_NAME})\.? (?:${WORD},? ){1,4}?${NUMBER}`,
+    String.raw`(?:[\p{L}-]{2,30}er )?[\p{L}-]{0,30}(?:${TYPE_SUFFIXES})\.? ${NUMBER}`,
+    // A street without a type counts only after a pin and before a comma: "📍 20 Bowery, …".
+    String.raw`(?<=[📍📌][\s:]{0,3})${NUMBER}(?: ${WORD}){1,2}(?=,)`,
+    String.raw`${NUMBER} (?:${WORD} )?\p{L}{4,12}(?<!a)way`,
+  ].join('|')})(?![\p{L}\d])`,
+  'giu',
+);
+
+const IGNORED_WORDS = createWordSet(
+  `${TYPES_AFTER_NAME} ${TYPES_BEFORE_NAME} north south east west n s e w saint de du des del la the of`,
+);
+const STREET_SUFFIX = new RegExp(`(?<=..)(${TYPE_SUFFIXES})$|(?<=\\d)(st|nd|rd|th)$`);
+const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
+const HOUSE_NUMBER = /(?<![\p{L}\d])(\d{1,5})(?:[-–] ?(\d{1,3}))?[a-z]?(?![\p{L}\d])/iu;
+/** One restaurant often spans several lots, and sources record different ones. */
+const MAX_HOUSE_NUMBER_DIFFERENCE = 6;
+
+export interface StreetAddress {
+  /** "37-02" is a range in most cities and one number in some, so it has both readings. */
+  houseNumbers: number[];
+  streetWords: string[];
+}
+
+export type AddressAgreement = 'sameBuilding' | 'sameStreet' | 'different' | 'unknown';
+
+export function findAddresses(text: string): (StreetAddress & Span)[] {
+  return [...text.matchAll(ADDRESS_PATTERN)].map(({ 0: match, index }) => ({
+    ...parseAddress(match),
+    start: index,
+    end: index + match.length,
+  }));
+}
+
+/** Reads the first comma-separated part of a record's `address` that has a house number. */
+export function parseRecordAddress(address: string): StreetAddress {
+  return parseAddress(address.split(',').find((part) => HOUSE_NUMBER.test(part)) ?? '');
+}
+
+function parseAddress(address: string): StreetAddress {
+  const [, number, secondPart = ''] = HOUSE_NUMBER.exec(address) ?? [];
+  const streetWords = splitNameWords(address.replace(HOUSE_NUMBER, ' '))
+    .filter((word) => !IGNORED_WORDS.has(word))
+    .map((word) => word.replace(STREET_SUFFIX, ''))
+    .map((word) => (ORDINALS.includes(word) ? String(ORDINALS.indexOf(word) + 1) : word));
+  return { houseNumbers: number ? [Number(number), Number(number + secondPart)] : [], streetWords };
+}
+
+export function compareAddresses(first: StreetAddress, second: StreetAddress): AddressAgreement {
+  if (first.streetWords.length === 0 || second.streetWords.length === 0) return 'unknown';
+
+  const isSameStreet = first.streetWords.some((word) =>
+    second.streetWords.some((other) => distance(word, other) <= (word.length > 4 ? 1 : 0)),
+  );
+  if (!isSameStreet) return 'different';
+
+  const isSameBuilding = first.houseNumbers.some((number) =>
+    second.houseNumbers.some((other) => Math.abs(number - other) <= MAX_HOUSE_NUMBER_DIFFERENCE),
+  );
+  return isSameBuilding ? 'sameBuilding' : 'sameStreet';
+}

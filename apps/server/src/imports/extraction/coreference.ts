@@ -1,0 +1,77 @@
+import type { StreetAddress } from './addresses';
+import { isStronglyCued, type Mention } from './mentions';
+import { classifyFragment } from './name-comparison';
+import type { ParsedText } from './parsed-text';
+import { getStems } from './stems';
+
+const MIN_CONTAINED_STEM_LENGTH = 5;
+/** Between a name and its handle: "Lilia (@lilianewyork)". */
+const GAP_BEFORE_HANDLE = /^ ?[(|–—-]? ?$/;
+
+/** For each mention, the others that seem to name the same restaurant. */
+export type Coreferences = Map<Mention, Mention[]>;
+
+export function findCoreferences(mentions: Mention[], parsed: ParsedText): Coreferences {
+  const names = mentions
+    .filter(
+      (mention) =>
+        isStronglyCued(mention) || (mention.boundaryScore === 0 && mention.cues.length > 0),
+    )
+    .map((mention) => ({
+      mention,
+      stems: getStems(mention, parsed).filter(
+        (stem) => classifyFragment(stem, parsed.isLocality) === 'distinctive',
+      ),
+    }));
+
+  return new Map(
+    names.map(({ mention, stems }) => [
+      mention,
+      names
+        .filter(
+          (other) =>
+            other.mention !== mention &&
+            (other.mention.key === mention.key ||
+              stems.some((stem) => other.stems.includes(stem)) ||
+              containsStem(mention, other.stems) ||
+              containsStem(other.mention, stems) ||
+              isNameWithHandle(mention, other.mention, parsed) ||
+              isNameWithHandle(other.mention, mention, parsed)),
+        )
+        .map((other) => other.mention),
+    ]),
+  );
+}
+
+/** Gives each address to the last strongly cued name before it, and to that name's coreferences. */
+export function assignAddresses(
+  mentions: Mention[],
+  coreferences: Coreferences,
+  { addresses }: ParsedText,
+): Map<Mention, StreetAddress[]> {
+  const venues = mentions.filter(isStronglyCued);
+  const addressesByMention = new Map<Mention, StreetAddress[]>();
+  for (const address of addresses) {
+    const owner = venues.findLast(({ end }) => end <= address.start);
+    for (const mention of owner ? [owner, ...(coreferences.get(owner) ?? [])] : []) {
+      addressesByMention.set(mention, [...(addressesByMention.get(mention) ?? []), address]);
+    }
+  }
+  return addressesByMention;
+}
+
+function containsStem({ key }: Mention, stems: string[]): boolean {
+  return stems.some((stem) => stem.length >= MIN_CONTAINED_STEM_LENGTH && key.startsWith(stem));
+}
+
+function isNameWithHandle(name: Mention, handle: Mention, { text }: ParsedText): boolean {
+  const gapLength = handle.start - name.end;
+  return (
+    gapLength > 0 &&
+    gapLength <= 3 &&
+    handle.cues.includes('handle') &&
+    name.cues.includes('properName') &&
+    (isStronglyCued(name) || text[handle.start - 1] === '(') &&
+    GAP_BEFORE_HANDLE.test(text.slice(name.end, handle.start))
+  );
+}
