@@ -55,7 +55,8 @@ export const typography = {
 export const commonStyles = {
   /** Keeps content readable on a tablet or desktop. */
   contentColumn: { width: '100%', maxWidth: 640, alignSelf: 'center' },
-  floating: { boxShadow: '0 2px 12px #1411102E' },
+  /** The ring separates a dark surface from a dark map, where a shadow is invisible. */
+  floating: { boxShadow: '0 2px 12px #1411102E, 0 0 0 1px #80808033' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 } satisfies Record<string, ViewStyle>;

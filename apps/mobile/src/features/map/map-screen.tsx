@@ -13,6 +13,7 @@ import {
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { spacing } from '../../ui/theme';
+import { SuggestionsButton } from '../suggestions/suggestions-button';
 import { NEIGHBOURHOOD_ZOOM } from './camera';
 import { FilterChips } from './filter-chips';
 import { FirstPlaceCard } from './first-place-card';
@@ -49,6 +50,7 @@ export function MapScreen() {
     [getListPlaces, visits, filter],
   );
   const isEmpty = savedPlaces.length === 0 && filter.listId === null;
+  const hasPlacesOrLists = savedPlaces.length > 0 || lists.length > 0;
 
   useAddedPlacesEffect((addedPlaces) => {
     setFilter(EMPTY_FILTER);
@@ -72,14 +74,13 @@ export function MapScreen() {
       header={
         <View style={{ marginTop: insets.top + spacing.md }}>
           {!isEmpty && <MapHeader />}
-          {(!isEmpty || lists.length > 0) && (
-            <FilterChips filter={filter} onChange={changeFilter} />
-          )}
+          {hasPlacesOrLists && <FilterChips filter={filter} onChange={changeFilter} />}
         </View>
       }
       footer={
         <>
           <View style={styles.controls}>
+            {hasPlacesOrLists && <SuggestionsButton />}
             <LocateButton
               onLocate={(location) => moveCamera({ ...location, zoom: NEIGHBOURHOOD_ZOOM })}
             />
