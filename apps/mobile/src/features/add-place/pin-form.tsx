@@ -11,7 +11,6 @@ import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-text-field';
 import { Text } from '../../ui/text';
 import { commonStyles, spacing } from '../../ui/theme';
-import { useLocationBias } from '../location/use-location-bias';
 import { PinMap } from './pin-map';
 import { resolvePin } from './resolve-pin';
 
@@ -19,7 +18,7 @@ const formSchema = z.object({ name: placeNameSchema });
 
 interface PinFormProps {
   initialName: string;
-  initialCoordinates?: Coordinates;
+  initialCoordinates: Coordinates | undefined;
   /** `pin` is what the user entered; `details` may be the dataset's record that it matches. */
   onSubmit: (details: PlaceDetails, pin: NamedPosition) => void;
   onCancel?: () => void;
@@ -27,8 +26,7 @@ interface PinFormProps {
 
 export function PinForm({ initialName, initialCoordinates, onSubmit, onCancel }: PinFormProps) {
   const api = useApi();
-  const locationBias = useLocationBias();
-  const [position, setPosition] = useState(initialCoordinates ?? locationBias);
+  const [position, setPosition] = useState(initialCoordinates);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: initialName },

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@restaurant-list/core/geo';
 import type { PlaceDetails } from '@restaurant-list/core/place';
 import { MAX_QUERY_LENGTH } from '@restaurant-list/core/place-search';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -11,24 +12,36 @@ import { SearchField } from '../../ui/search-field';
 import { Section } from '../../ui/section';
 import { commonStyles, spacing } from '../../ui/theme';
 import { useLocation } from '../location/use-location';
+import { useLocationBias } from '../location/use-location-bias';
 import { PinForm } from './pin-form';
 import { SearchResults } from './search-results';
 
 interface PlacePickerProps {
   initialQuery?: string;
+  /** Where to search and pin, instead of around the user. */
+  near?: Coordinates;
   /** Another way to find a place, offered under the search results. */
   extraRow?: ReactNode;
   onPick: (details: PlaceDetails) => void;
 }
 
 /** Finds a restaurant in the dataset, or lets the user pin one that it lacks. */
-export function PlacePicker({ initialQuery = '', extraRow, onPick }: PlacePickerProps) {
+export function PlacePicker({ initialQuery = '', near, extraRow, onPick }: PlacePickerProps) {
   const { location, requestLocation } = useLocation();
+  const defaultBias = useLocationBias();
   const [query, setQuery] = useState(initialQuery);
   const [isPinning, setIsPinning] = useState(false);
+  const locationBias = near ?? defaultBias;
 
   if (isPinning)
-    return <PinForm initialName={query} onSubmit={onPick} onCancel={() => setIsPinning(false)} />;
+    return (
+      <PinForm
+        initialName={query}
+        initialCoordinates={locationBias}
+        onSubmit={onPick}
+        onCancel={() => setIsPinning(false)}
+      />
+    );
   return (
     <>
       <View style={styles.search}>
@@ -41,9 +54,9 @@ export function PlacePicker({ initialQuery = '', extraRow, onPick }: PlacePicker
         />
       </View>
       <ScrollContent>
-        <SearchResults query={query} onPick={onPick} />
+        <SearchResults query={query} locationBias={locationBias} onPick={onPick} />
         <Section>
-          {!location && (
+          {!location && !near && (
             <Row
               leading={<Icon glyph={Navigation} color="tint" />}
               title="Search near me"

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@restaurant-list/core/geo';
 import type { PlaceDetails } from '@restaurant-list/core/place';
 import { toPlaceDetails } from '@restaurant-list/core/place-search';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -13,18 +14,18 @@ import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
-import { useLocationBias } from '../location/use-location-bias';
 import { usePlaceSearch } from './use-place-search';
 
 interface SearchResultsProps {
   query: string;
+  locationBias: Coordinates | undefined;
   onPick: (details: PlaceDetails) => void;
 }
 
-export function SearchResults({ query, onPick }: SearchResultsProps) {
+export function SearchResults({ query, locationBias, onPick }: SearchResultsProps) {
   const isOnline = useIsOnline();
   const savedPlaces = usePlacesById();
-  const { data, error, refetch } = usePlaceSearch(query, useLocationBias());
+  const { data, error, refetch } = usePlaceSearch(query, locationBias);
 
   if (!isOnline) return <Banner glyph={CloudOff} message={OFFLINE_MESSAGE} />;
   if (query.trim() === '') return null;

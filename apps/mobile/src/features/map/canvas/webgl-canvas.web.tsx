@@ -5,7 +5,6 @@ import {
   Map,
   Source,
   type LayerProps,
-  type MapProps,
   type MapRef,
 } from '@vis.gl/react-maplibre';
 import { Asset } from 'expo-asset';
@@ -71,7 +70,7 @@ export function WebGlCanvas({
         ref={setMap}
         mapLib={maplibre}
         workerUrl="/maplibre-gl-worker.mjs"
-        mapStyle={baseStyle as MapProps['mapStyle']}
+        mapStyle={baseStyle}
         initialViewState={{ latitude: camera.lat, longitude: camera.lng, zoom: camera.zoom }}
         maxZoom={MAX_ZOOM}
         maxPitch={0}
