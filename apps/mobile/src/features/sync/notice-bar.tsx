@@ -7,7 +7,7 @@ import { Text } from '../../ui/text';
 import { commonStyles, createStylesHook, radii, spacing } from '../../ui/theme';
 
 /** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 88;
 
 interface NoticeBarProps {
   message: string;

@@ -38,7 +38,7 @@ export function SignOutRow() {
       {unsavedCount > 0 && (
         <Dialog
           title={`Discard ${formatCount(unsavedCount, 'unsent change')}?`}
-          message="Signing out erases what hasn't synced from this device. To keep it, stay signed in and reconnect."
+          message="Signing out erases anything on this device that hasn't synced."
           actions={[
             {
               label: 'Discard and sign out',
