@@ -1,6 +1,6 @@
 import { coordinatesSchema, type Coordinates } from './geo';
 
-const DEGREES = /^([+-]?\d{1,3}(?:[.,]\d+)?(?:e-\d+)?)°?([NSEW])?$/i;
+const DEGREES = /^([+-]?\d{1,3}(?:[.,]\d+)?(?:e[+-]?\d+)?)°?([NSEW])?$/i;
 
 /** Returns undefined for values out of range, and for 0,0, which exports write for "unknown". */
 export function toCoordinates(lat: unknown, lng: unknown): Coordinates | undefined {

@@ -88,14 +88,16 @@ function findHeader(text: string): Header | undefined {
 /** Takeout translates every header except the third, "URL", so its columns go by position. */
 function findColumns(labels: string[]): Pick<Header, 'indexes' | 'isTakeout'> {
   const indexes = findFieldIndexes(labels);
-  const { name, city, address } = indexes;
-  const isTakeout =
-    labels[2] === 'URL' && ![name, city, address].some((index) => index === 0 || index === 1);
+  const { name, title = 0, city, address } = indexes;
+  const isTakeout = labels[2] === 'URL' && title === 0 && (name ?? city ?? address) === undefined;
   return { indexes: isTakeout ? { ...indexes, ...TAKEOUT_INDEXES } : indexes, isTakeout };
 }
 
 function parseRow({ labels, indexes, isTakeout }: Header, cells: string[]): SourcePlace {
-  const place = parseLabelledRow(labels, cells, indexes);
+  // An unquoted comma shifts the cells after it, and "41,9" would read as latitude and longitude.
+  const isShifted = cells.slice(labels.length).some(Boolean);
+  const { lat, lng, ...textIndexes } = indexes;
+  const place = parseLabelledRow(labels, cells, isShifted ? textIndexes : indexes);
   // Takeout's lists also hold saved images, products and pages.
   const url = cells[indexes.url ?? -1];
   return isTakeout && url && !parseMapLink(url) ? { ...place, skipReason: 'notAPlace' } : place;

@@ -16,7 +16,7 @@ const LABELS_BY_FIELD = {
   lat: 'latitude, lat, breitengrad, breite, latitud, latitudine, широта, 緯度, 纬度, 위도, y',
   lng: `longitude, lng, lon, long, längengrad, länge, longitud, longitudine, долгота, 経度, 经度,
     經度, 경도, x`,
-  coordinates: `coordinates, coords, lat lng, lat lon, lat long, latitude longitude, gps, position,
+  coordinates: `coordinates, coords, lat lng, lat lon, lat long, latitude longitude, gps, wkt,
     koordinaten, coordonnées, coordenadas, coordinate, 座標, 坐标`,
   note: `note, notes, user comment, description, notiz, notizen, nota, notas, notitie, メモ, 备注,
     備註, 메모, заметка, comment, comments, remarks, kommentar, bemerkung, commentaire, comentario,

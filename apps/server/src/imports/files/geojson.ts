@@ -26,7 +26,7 @@ const collectionSchema = z.union([
 const featureSchema = z
   .object({
     geometry: z
-      .object({ type: z.string(), coordinates: z.array(z.unknown()).catch([]) })
+      .object({ coordinates: z.array(z.unknown()).catch([]) })
       .nullable()
       .catch(null),
     properties: z.record(z.string(), z.unknown()).catch({}),
@@ -64,9 +64,10 @@ function parseFeature(feature: unknown): SourcePlace {
     parseSavedPlace(properties) ??
     parseLabelledRow(Object.keys(properties), Object.values(properties).map(formatProperty));
   if (!geometry) return place;
-  if (geometry.type.toLowerCase() !== 'point') return { ...place, skipReason: 'notAPlace' };
 
   const [lng, lat] = geometry.coordinates;
+  // Only lines and areas nest their coordinates.
+  if (Array.isArray(lng)) return { ...place, skipReason: 'notAPlace' };
   const coordinates = parseCoordinates(formatProperty(lat), formatProperty(lng));
   return { ...place, coordinates: coordinates ?? place.coordinates };
 }

@@ -3,6 +3,8 @@ import { createLinkedPlace, parsePlaceLink, type SourcePlace } from '../map-list
 import { findFieldIndexes, type Field, type FieldIndexes } from './field-labels';
 
 const MAX_LABEL_LENGTH = 60;
+// A CSV from My Maps writes a position as "POINT (lng lat)".
+const WKT_POINT = /^POINT ?\((\S+) (\S+)\)$/;
 
 /**
  * Reads a place from a CSV row or from a feature's properties. Values that fit no field, or that
@@ -18,7 +20,7 @@ export function parseLabelledRow(
   const link = parsePlaceLink(getValue('url'));
   const coordinates =
     parseCoordinates(getValue('lat'), getValue('lng')) ??
-    parseCoordinatePair(getValue('coordinates'));
+    parseCoordinatePair(getValue('coordinates').replace(WKT_POINT, '$2,$1'));
 
   const usedFields: Field[] = [nameField, 'address', 'city', 'note'];
   if (link) usedFields.push('url');

@@ -27,8 +27,10 @@ export async function parseFile({ name, bytes }: ImportFile): Promise<SourceDocu
 }
 
 function parseText(text: string, path: string): SourceDocument {
-  const title = posix.parse(path).name;
-  if (/^\s*(?:\{\s*["}]|\[\s*[[{"\]])/.test(text)) return parseGeoJson(text, title);
+  const { name: title, ext: extension } = posix.parse(path);
+  if (text.trim() === '') throw new ImportError('This file is empty');
+  if (/json$/i.test(extension) || /^\s*(?:\{\s*["}]|\[\s*[[{"\]])/.test(text))
+    return parseGeoJson(text, title);
   if (/^\s*<[?!\w]/.test(text)) return parseKml(text, title);
   return parseCsv(text, title);
 }

@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { createLinkedPlace, parsePlaceLink, type SourcePlace } from '../map-lists/source-document';
 
 const optionalText = z.string().catch('');
-const optionalTimestamp = z.iso
-  .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString())
+const optionalTimestamp = z
+  .string()
+  .regex(/^\d{4}-\d\d-\d\d/)
+  .transform((text) => new Date(text).toJSON())
   .pipe(z.iso.datetime())
   .optional()
   .catch(undefined);

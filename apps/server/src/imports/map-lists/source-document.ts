@@ -129,5 +129,5 @@ function sanitizeText(text: string, maxLength: number): string {
 }
 
 function sanitizeLine(text: string, maxLength: number): string {
-  return sanitizeText(text.normalize().replace(/\s+/g, ' '), maxLength);
+  return sanitizeText(text.normalize().replace(/[\s\p{Cc}]+/gu, ' '), maxLength);
 }
