@@ -10,7 +10,7 @@ export interface ImportTables {
   importJobs: {
     id: Generated<string>;
     userId: string;
-    requestId: Generated<string>;
+    requestId: string;
     kind: ImportKind;
     input: string;
     timeZone: string;
@@ -25,7 +25,8 @@ export interface ImportTables {
     mapSource: JsonColumn<ImportJob['mapSource']>;
     summary: JsonColumn<ImportJob['summary']>;
     /** A fencing token: only the worker that holds the current value may write the job. */
-    attempt: Generated<number>;
+    attemptId: string | null;
+    attemptCount: Generated<number>;
     /** This and `deadline` are on the database's clock, which all instances share. */
     leaseExpiresAt: Date | null;
     deadline: Date | null;

@@ -5,7 +5,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table import_jobs (
       id uuid primary key default gen_random_uuid(),
       user_id uuid not null references users on delete cascade,
-      request_id uuid not null default gen_random_uuid(),
+      request_id uuid not null,
       kind text not null check (kind in ('social', 'screenshot', 'mapList')),
       input text not null,
       time_zone text not null,
@@ -20,7 +20,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       device_page_url text,
       map_source jsonb,
       summary jsonb,
-      attempt integer not null default 0,
+      attempt_id uuid,
+      attempt_count integer not null default 0,
       lease_expires_at timestamptz,
       deadline timestamptz,
       created_at timestamptz not null,
