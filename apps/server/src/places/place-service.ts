@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { toPlaceRef, type Place, type PlaceDetails } from '@restaurant-list/core/place';
+import type { EditOf } from '@restaurant-list/core/edit';
+import type { Place } from '@restaurant-list/core/place';
 import { correctPlace, mergePlaceSave, type PlaceSave } from '@restaurant-list/core/place-merge';
 import { deleteAuthoredEntries, updateAuthoredEntries } from '../lists/authored-entries';
 import type { ScopeTransaction } from '../sync/scope-transaction';
@@ -28,38 +29,38 @@ export async function savePlaces(
   return { places, createdIds: new Set(ids.filter((id) => !storedById.has(id))) };
 }
 
-/** `change` must keep the `providerPlaceId`. */
-export async function updatePlace(
+/** `change` must keep the fields that entries copy. */
+export async function updatePrivateFields(
   transaction: ScopeTransaction,
   providerPlaceId: string,
   change: (place: Place) => Place,
 ): Promise<void> {
-  const place = await requirePlace(transaction, providerPlaceId);
-  const changedPlace = change(place);
-  await writePlaces(transaction, [changedPlace]);
-  // A private change must not bump a list, whose viewers would see when it happened.
-  if (!isDeepStrictEqual(toPlaceRef(place), toPlaceRef(changedPlace))) {
-    await updateAuthoredEntries(transaction, providerPlaceId, changedPlace);
-  }
+  await writePlaces(transaction, [change(await requirePlace(transaction, providerPlaceId))]);
+}
+
+export async function setCuisine(
+  transaction: ScopeTransaction,
+  { providerPlaceId, cuisine }: EditOf<'place.setCuisine'>,
+): Promise<void> {
+  const place = { ...(await requirePlace(transaction, providerPlaceId)), cuisine };
+  await writePlaces(transaction, [place]);
+  await updateAuthoredEntries(transaction, providerPlaceId, place);
 }
 
 /** Renames, moves or re-matches a place. Its note, tips, visits and entries go with it. */
 export async function correctSavedPlace(
   transaction: ScopeTransaction,
-  providerPlaceId: string,
-  details: PlaceDetails,
+  { providerPlaceId, details }: EditOf<'place.correct'>,
 ): Promise<void> {
-  if (details.providerPlaceId === providerPlaceId) {
-    return updatePlace(transaction, providerPlaceId, (place) => correctPlace(place, details));
-  }
   const { database, userId } = transaction;
   const place = await requirePlace(transaction, providerPlaceId);
   const [duplicate] = await findPlaces(database, userId, [details.providerPlaceId]);
   const correctedPlace = correctPlace(place, details, duplicate);
-
   await writePlaces(transaction, [correctedPlace]);
-  await moveVisits(transaction, providerPlaceId, details.providerPlaceId);
   await updateAuthoredEntries(transaction, providerPlaceId, correctedPlace);
+
+  if (details.providerPlaceId === providerPlaceId) return;
+  await moveVisits(transaction, providerPlaceId, details.providerPlaceId);
   await deletePlaceRows(transaction, [providerPlaceId]);
 }
 

@@ -2,7 +2,13 @@ import type { Edit } from '@restaurant-list/core/edit';
 import { replaceNote } from '@restaurant-list/core/place-merge';
 import { addSavedPlacesToList, moveEntries, removeEntries } from '../lists/entry-service';
 import { createList, deleteList, updateList } from '../lists/list-service';
-import { correctSavedPlace, deletePlaces, savePlaces, updatePlace } from '../places/place-service';
+import {
+  correctSavedPlace,
+  deletePlaces,
+  savePlaces,
+  setCuisine,
+  updatePrivateFields,
+} from '../places/place-service';
 import { deleteVisit, logVisit, updateVisit } from '../visits/visit-service';
 import type { ScopeTransaction } from './scope-transaction';
 
@@ -17,14 +23,17 @@ export function applyEdit(
       return savePlaces(transaction, [{ ...edit, createdAt }]);
     case 'place.setNote':
     case 'place.chooseNote':
-      return updatePlace(transaction, edit.providerPlaceId, (place) => replaceNote(place, edit));
-    case 'place.setCuisine':
+      return updatePrivateFields(transaction, edit.providerPlaceId, (place) =>
+        replaceNote(place, edit),
+      );
     case 'place.setClosed': {
-      const { type, providerPlaceId, ...fields } = edit;
-      return updatePlace(transaction, providerPlaceId, (place) => ({ ...place, ...fields }));
+      const { providerPlaceId, isClosed } = edit;
+      return updatePrivateFields(transaction, providerPlaceId, (place) => ({ ...place, isClosed }));
     }
+    case 'place.setCuisine':
+      return setCuisine(transaction, edit);
     case 'place.correct':
-      return correctSavedPlace(transaction, edit.providerPlaceId, edit.details);
+      return correctSavedPlace(transaction, edit);
     case 'place.delete':
       return deletePlaces(transaction, edit.providerPlaceIds);
     case 'list.create':

@@ -142,4 +142,18 @@ describe('two tabs', () => {
 
     expect(device.state.collection.places.has(providerPlaceId)).toBe(false);
   });
+
+  test('a download from version 0 replaces what the other tab had cached', async () => {
+    const newUser = await server.signIn();
+    const firstTab = await createTestDevice(server, newUser);
+    await firstTab.engine.sync();
+    const secondTab = await createTestDevice(server, newUser, firstTab.storage);
+    const [{ providerPlaceId }] = await seedPlaces(newUser, [{}]);
+    await secondTab.engine.sync();
+    await submitEdits(newUser, { type: 'place.delete', providerPlaceIds: [providerPlaceId] });
+    await firstTab.engine.sync();
+    firstTab.restart();
+
+    expect(firstTab.state.collection.places.size).toBe(0);
+  });
 });

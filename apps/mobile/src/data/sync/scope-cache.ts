@@ -31,9 +31,11 @@ export function saveScope(
   previous: Scope | undefined,
 ): boolean {
   const storedCursor = loadCursor(store, scope.key);
+  // A download from version 0 names no deleted keys, so it cannot patch what another tab stored.
+  const isIncremental =
+    isAtOrAfter(scope.cursor, previous?.cursor) && previous?.cursor?.version !== 0;
   // Another tab may have stored a later version, or an eviction may have removed the scope.
-  const canPatch =
-    isAtOrAfter(storedCursor, previous?.cursor) && isAtOrAfter(scope.cursor, previous?.cursor);
+  const canPatch = isIncremental && isAtOrAfter(storedCursor, previous?.cursor);
   if (!scope.cursor || (canPatch && isAtOrAfter(storedCursor, scope.cursor))) return true;
   if (!canPatch) removeScope(store, scope.key);
 
