@@ -30,6 +30,8 @@ export type PlaceHistory = z.infer<typeof placeHistorySchema>;
 export const sourceRowSchema = z.object({
   /** Set for a row that cannot become a place, such as a saved image or a drawn route. */
   skipReason: z.enum(['notAPlace', 'unreadableFile']).nullable(),
+  /** True when the source gave coordinates, so the match was not found by name. */
+  hasPosition: z.boolean(),
   address: z.string(),
   /** The rough position of a row without coordinates. It centres a search, and is never a pin. */
   near: coordinatesSchema.nullable(),

@@ -51,6 +51,7 @@ export async function matchDocument(
       ...(exported ? toCertainMatch(exported.details) : (matchesByPlace.get(place) ?? NO_MATCH)),
       row: {
         skipReason,
+        hasPosition: exported !== undefined || hasCoordinates(place),
         address,
         near: queriesByPlace.get(place)?.areas[0]?.center ?? null,
         note,

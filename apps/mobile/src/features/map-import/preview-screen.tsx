@@ -1,0 +1,141 @@
+import { replaceMatch, type Candidate } from '@restaurant-list/core/candidate';
+import type { Selection } from '@restaurant-list/core/import-confirmation';
+import type { ImportJob } from '@restaurant-list/core/import-job';
+import { planImport } from '@restaurant-list/core/import-plan';
+import type { MapSource } from '@restaurant-list/core/map-source';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import { useMemo, useState } from 'react';
+import { usePlaces } from '../../data/collection-hooks';
+import { getErrorMessage } from '../../data/error-message';
+import { Button } from '../../ui/button';
+import { formatCount } from '../../ui/format';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Screen } from '../../ui/screen';
+import { showErrorToast } from '../../ui/toast';
+import { MatchPicker } from '../imports/match-picker';
+import { useReviewDraft } from '../imports/use-review-draft';
+import { DestinationPicker, useDestinationChoice } from './destination-picker';
+import { GroupedList, type Group } from './grouped-list';
+import { PreviewHeader } from './preview-header';
+import { PreviewRow } from './preview-row';
+import { useImportConfirmation } from './use-import-confirmation';
+
+export function PreviewScreen({ job, source }: { job: ImportJob; source: MapSource }) {
+  const [candidates, setCandidates] = useReviewDraft(job);
+  const [candidateToChange, setCandidateToChange] = useState<Candidate>();
+  const choice = useDestinationChoice(source.lists);
+  const confirmation = useImportConfirmation(job.id);
+  const savedPlaces = usePlaces();
+  const plan = useMemo(
+    () => planImport(candidates, undefined, savedPlaces),
+    [candidates, savedPlaces],
+  );
+  const groups = useMemo(
+    () => groupCandidates(candidates, job.candidates),
+    [candidates, job.candidates],
+  );
+  const hasSelection = plan.accepted.length > 0;
+  const isAllSelected = candidates.every(({ selected, match }) => selected || !match);
+  const placeCount = candidates.filter(({ row }) => !row?.skipReason).length;
+
+  function updateCandidate(previous: Candidate, next: Candidate) {
+    setCandidates(candidates.map((candidate) => (candidate === previous ? next : candidate)));
+  }
+
+  function toggleAll() {
+    setCandidates(candidates.map((candidate) => ({ ...candidate, selected: !isAllSelected })));
+  }
+
+  function importPlaces() {
+    confirmation.mutate(
+      { selections: getSelections(candidates, job.candidates), destination: choice.destination },
+      { onError: (error) => showErrorToast("Couldn't import", getErrorMessage(error)) },
+    );
+  }
+
+  if (confirmation.isPending) return <SavingScreen progress={confirmation.progress} />;
+  return (
+    <Screen
+      title="Review"
+      headerActions={
+        placeCount > 1 && (
+          <Button
+            label={isAllSelected ? 'Clear' : 'Tick all'}
+            variant="plain"
+            onPress={toggleAll}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={
+            plan.importedCount > 0 ? `Import ${formatCount(plan.importedCount, 'place')}` : 'Import'
+          }
+          isDisabled={!hasSelection}
+          onPress={importPlaces}
+        />
+      }
+    >
+      <GroupedList
+        header={
+          <>
+            <PreviewHeader source={source} placeCount={placeCount} plan={plan} />
+            {placeCount > 0 && <DestinationPicker choice={choice} />}
+          </>
+        }
+        groups={groups}
+        renderItem={(candidate) => (
+          <PreviewRow
+            candidate={candidate}
+            onToggle={() =>
+              updateCandidate(candidate, { ...candidate, selected: !candidate.selected })
+            }
+            onChangeMatch={() => setCandidateToChange(candidate)}
+          />
+        )}
+      />
+      {candidateToChange && (
+        <MatchPicker
+          candidate={candidateToChange}
+          onPick={(place) => {
+            updateCandidate(candidateToChange, replaceMatch(candidateToChange, place));
+            setCandidateToChange(undefined);
+          }}
+          onClose={() => setCandidateToChange(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function SavingScreen({ progress }: { progress: number }) {
+  return (
+    <Screen title="Review">
+      <EmptyState glyph={MapPinned} title="Saving your places">
+        <ProgressBar label="Saving your places" progress={progress} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Groups by the server's verdict, so that a row does not jump away when the user ticks it. */
+function groupCandidates(candidates: Candidate[], originals: Candidate[]): Group<Candidate>[] {
+  const isCertain = (index: number) => originals[index]?.selected === true;
+  return [
+    {
+      title: 'To check',
+      items: candidates.filter(({ row }, index) => !row?.skipReason && !isCertain(index)),
+    },
+    { title: 'Ready', items: candidates.filter((_, index) => isCertain(index)) },
+    { title: 'Skipped', items: candidates.filter(({ row }) => row?.skipReason) },
+  ];
+}
+
+/** Only a corrected match is sent back, which keeps the request for a long list small. */
+function getSelections(candidates: Candidate[], originals: Candidate[]): Selection[] {
+  return candidates.flatMap(({ selected, match }, index) => {
+    if (!selected || !match) return [];
+    const isCorrected = match.providerPlaceId !== originals[index]?.match?.providerPlaceId;
+    return { index, place: isCorrected ? match : undefined };
+  });
+}
