@@ -4,6 +4,7 @@ import { revokeAppleAccess, type RefreshTokenContext } from '../apple/refresh-to
 import { deleteChallenge } from '../auth/challenges';
 import { detachUserFromLists } from '../lists/list-service';
 import type { Context } from '../services';
+import { notifyUserSockets } from '../sharing/live/user-notification';
 import { runScopeTransaction } from '../sync/scope-transaction';
 import { deleteUser } from './users';
 
@@ -19,6 +20,7 @@ export async function deleteAccount(
     await detachUserFromLists(transaction);
     const { email } = await deleteUser(database, userId);
     if (email !== null) await deleteChallenge(database, email);
+    await notifyUserSockets(database, userId);
     return identities;
   });
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { findOrCreateUser } from '../account/users';
 import type { Api } from '../http/api';
 import { getClientNetwork } from '../http/client-network';
+import { notifyUserSockets } from '../sharing/live/user-notification';
 import { clearSessionCookie } from './session-cookie';
 import { deleteSession } from './sessions';
 import { createSignInCodes, type SignInCodesContext } from './sign-in-codes';
@@ -39,6 +40,7 @@ export function registerAuthRoutes(api: Api, context: SignInCodesContext): void 
 
   api.delete('/auth/session', async (request, reply) => {
     await deleteSession(database, request.session);
+    await notifyUserSockets(database, request.session.userId);
     clearSessionCookie(reply);
     return reply.code(204).send();
   });
