@@ -30,6 +30,7 @@ export function getPurchaseLabel({ trial }: Offer): string {
 export function describeSaving(offer: Offer, offers: Offer[]): string | undefined {
   const monthlyOffer = offers.find(({ monthCount }) => monthCount === 1);
   if (!monthlyOffer) return undefined;
-  const percentage = Math.floor(100 * (1 - offer.price / (monthlyOffer.price * offer.monthCount)));
+  const fullPrice = monthlyOffer.price * offer.monthCount;
+  const percentage = Math.floor((100 * (fullPrice - offer.price)) / fullPrice);
   return percentage > 0 ? `Save ${percentage}%` : undefined;
 }
