@@ -33,15 +33,9 @@ const GENERIC_WORDS = new Set(
  * "Rosa’s Café & Bar" becomes "rosas cafe and bar", and "L'Arpège" becomes "l arpege".
  */
 export function foldName(name: string): string {
-  return name
-    .replace(/[™℠]/g, '')
-    .replace(/[’‘´`ʼʻ′]/g, "'")
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\p{M}/gu, '')
-    .normalize('NFC')
-    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(/[ァ-ヶ]/g, toHiragana)
+  const text = name.replace(/[’‘´`ʼʻ′]/g, "'");
+  const isAscii = /^[ -~]*$/.test(text);
+  return (isAscii ? text.toLowerCase() : foldLetters(text))
     .replace(/'(?!\p{L}{2})/gu, '')
     .replace(/&/g, ' and ')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
@@ -65,6 +59,17 @@ export function isGenericWord(foldedWord: string): boolean {
 export function getDistinctiveWords(foldedWords: string[]): string[] {
   const distinctiveWords = foldedWords.filter((word) => !isGenericWord(word));
   return distinctiveWords.length > 0 ? distinctiveWords : foldedWords;
+}
+
+function foldLetters(text: string): string {
+  return text
+    .replace(/[™℠]/g, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .normalize('NFC')
+    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(/[ァ-ヶ]/g, toHiragana);
 }
 
 function toHiragana(katakana: string): string {

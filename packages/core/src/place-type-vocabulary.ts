@@ -96,7 +96,7 @@ export const VENUE_TYPES: PlaceTypeEntry[] = [
   ['Cocktail bar', 'bar', 'cocktail, cocktails, speakeasy'],
   ['Brewery', 'bar', 'brewing, brewpub, taproom'],
   ['Beer garden', 'bar', 'biergarten'],
-  ['Pub', 'bar', 'gastropub, tavern'],
+  ['Pub', 'bar', 'gastropub, irish pub, tavern'],
   ['Bar', 'bar', 'lounge, キャバレー, スナック, 酒場, 酒吧, 술집'],
   ['Sandwiches', 'other', 'sandwich'],
   ['Deli', 'other', 'delicatessen, そう菜'],

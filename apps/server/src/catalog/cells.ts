@@ -3,7 +3,7 @@ import type { Coordinates } from '@restaurant-list/core/geo';
 export const METERS_PER_DEGREE = 111_195;
 
 // The index is split into half-degree cells, so a search costs the same at any dataset size.
-const CELLS_PER_DEGREE = 2;
+export const CELLS_PER_DEGREE = 2;
 export const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 /** Keeps the number of cells small near the poles, where meridians converge. */
 const MIN_LONGITUDE_SCALE = 0.2;
@@ -13,6 +13,11 @@ export interface BoundingBox {
   south: number;
   east: number;
   north: number;
+}
+
+/** Rounds to about a centimetre. PostgreSQL raises an error when a tiny value underflows. */
+export function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(7));
 }
 
 /** The length of a degree of longitude at `lat`, relative to a degree of latitude. */

@@ -6,12 +6,38 @@ import { toSearchResult } from './catalog-place';
 import { getCellsAround } from './cells';
 import { loadGazetteer } from './gazetteer';
 import { findCandidates, hasPlacesInCells } from './search/candidate-queries';
-import { NEARBY_RADIUS_METERS, planFuzzyScans, planLiteralScans } from './search/index-scans';
+import {
+  NEARBY_RADIUS_METERS,
+  planBroadScans,
+  planLiteralScans,
+  planTypoScans,
+  type IndexScan,
+} from './search/index-scans';
 import { parseCityQueries, parseQuery, type ParsedQuery } from './search/parsed-query';
-import { rankCandidates, type RankedPlace } from './search/ranking';
+import { rankPlace, sortRankedPlaces, type RankedPlace } from './search/ranking';
 import { TEXT_SCORES } from './search/text-score';
 
 const MAX_RESULT_COUNT = 10;
+
+interface SearchStage {
+  planScans: (query: ParsedQuery) => IndexScan[];
+  /** One such match makes the later, costlier stages unnecessary. */
+  isSufficient: (match: RankedPlace) => boolean;
+}
+
+/** Each stage is one round trip to the database. Most searches end after the first. */
+const SEARCH_STAGES: SearchStage[] = [
+  {
+    planScans: planLiteralScans,
+    isSufficient: ({ isNearby, textScore }) => isNearby && textScore > TEXT_SCORES.innerPrefix,
+  },
+  {
+    planScans: planTypoScans,
+    isSufficient: ({ isNearby, textScore }) =>
+      textScore > (isNearby ? TEXT_SCORES.someWords : TEXT_SCORES.distinctiveWords),
+  },
+  { planScans: planBroadScans, isSufficient: () => true },
+];
 
 export function createPlaceSearch({ pool }: Pick<DatabaseConnection, 'pool'>): PlaceSearch {
   return {
@@ -32,16 +58,14 @@ async function findRankedPlaces(pool: pg.Pool, query: ParsedQuery): Promise<Rank
   if (query.key === '') return [];
   const queries = [query, ...parseCityQueries(query, await loadGazetteer())];
 
-  const literalCandidates = await findCandidates(pool, queries.flatMap(planLiteralScans));
-  const ranking = rankCandidates(queries, literalCandidates);
-  if (ranking.some(isConvincingMatch)) return ranking;
-
-  const fuzzyCandidates = await findCandidates(pool, queries.flatMap(planFuzzyScans));
-  return rankCandidates(queries, [...literalCandidates, ...fuzzyCandidates]);
-}
-
-function isConvincingMatch({ isNearby, textScore }: RankedPlace): boolean {
-  return isNearby && textScore >= TEXT_SCORES.prefix;
+  const rankedById = new Map<string, RankedPlace>();
+  for (const { planScans, isSufficient } of SEARCH_STAGES) {
+    for (const place of await findCandidates(pool, queries.flatMap(planScans))) {
+      if (!rankedById.has(place.id)) rankedById.set(place.id, rankPlace(queries, place));
+    }
+    if ([...rankedById.values()].some(isSufficient)) break;
+  }
+  return sortRankedPlaces([...rankedById.values()], query.origin);
 }
 
 async function isAreaCovered(

@@ -2,7 +2,6 @@ import { CUISINE_LABELS } from '@restaurant-list/core/cuisine';
 import { foldName, getDistinctiveWords, toNameKey } from '@restaurant-list/core/names';
 import { findTypeLabel } from '@restaurant-list/core/place-type';
 import type { CatalogPlace } from './catalog-place';
-import { getCell } from './cells';
 
 const MAX_TERM_LENGTH = 40;
 
@@ -18,8 +17,6 @@ export interface SearchTerm {
   term: string;
   /** The key of the name that `term` was taken from. */
   nameKey: string;
-  /** Null for a term that is only searched worldwide. */
-  cell: number | null;
 }
 
 /** Splits a folded name into words, and unspaced scripts into single characters. */
@@ -63,11 +60,10 @@ export function getTypeLabels({ type, cuisine }: CatalogPlace): string[] {
  * and "court", so a prefix lookup finds it from any word on, typed with or without spaces.
  */
 export function getSearchTerms(place: CatalogPlace): SearchTerm[] {
-  const placeCell = getCell(place);
   const terms = new Map<string, SearchTerm>();
-  function addTerm(text: string, key: string, cell: number | null = placeCell): void {
+  function addTerm(text: string, key: string): void {
     const term = truncateTerm(text);
-    if (term && !terms.has(term)) terms.set(term, { term, nameKey: truncateTerm(key), cell });
+    if (term && !terms.has(term)) terms.set(term, { term, nameKey: truncateTerm(key) });
   }
 
   // Whole names go first, because a term keeps the first `nameKey` that it is given.
@@ -83,7 +79,7 @@ export function getSearchTerms(place: CatalogPlace): SearchTerm[] {
     const tokens = splitTokens(foldedName);
     const key = tokens.join('');
     for (let index = 1; index < tokens.length; index++) addTerm(tokens.slice(index).join(''), key);
-    addTerm(toReversedTerm(key), key, null);
+    addTerm(toReversedTerm(key), key);
   }
   for (const label of getTypeLabels(place)) addTerm(toTypeTerm(label), '');
   return [...terms.values()];

@@ -11,6 +11,6 @@ export interface CatalogTables {
     hasOwnNeighbourhood: boolean;
     isApproximate: boolean;
   };
-  catalogTerms: SearchTerm & { placeRowId: number; lat: number; lng: number };
+  catalogTerms: SearchTerm & { placeRowId: number; cell: number; lat: number; lng: number };
   catalogAreas: { id: string; name: string; outline: string; size: Generated<number> };
 }

@@ -1,24 +1,62 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { SetupError } from '../../command';
-import { createInvalidRow, type Area, type CatalogSource, type SourceRow } from './catalog-source';
-import { placeRecordSchema, type PlaceRecord } from './place-record';
+import { loadGazetteer } from '../gazetteer';
+import {
+  createInvalidRow,
+  type Area,
+  type CatalogSource,
+  type InvalidRow,
+  type SourceRow,
+} from './catalog-source';
+import { createNewPlace, type NewPlace } from './new-place';
+import { placeRecordSchema } from './place-record';
 
 const BATCH_ROW_COUNT = 2000;
+const ROWS_PER_EVENT_LOOP_TURN = 50;
 
 export interface Batch {
-  recordsById: Map<string, PlaceRecord>;
+  places: NewPlace[];
   areas: Area[];
-  /** One message for each invalid row. */
-  errors: string[];
+  invalidRows: InvalidRow[];
 }
 
 /** Validates the rows of `source` and groups them, so that memory is constant at any size. */
-export async function* readBatches(source: CatalogSource): AsyncGenerator<Batch> {
+export function readBatches(source: CatalogSource): AsyncIterable<Batch> {
+  // The stream reads ahead, so the next batch is prepared while the database stores this one.
+  return Readable.from(generateBatches(source), { highWaterMark: 1 });
+}
+
+async function* generateBatches(source: CatalogSource): AsyncGenerator<Batch> {
+  const gazetteer = await loadGazetteer();
   let batch = createBatch();
+  const batchIds = new Set<string>();
+
+  function addPlace(label: string, input: unknown): void {
+    const { data: record, error } = placeRecordSchema.safeParse(input);
+    if (error) {
+      batch.invalidRows.push(createInvalidRow(label, error));
+    } else if (batchIds.has(record.id)) {
+      batch.invalidRows.push({ kind: 'invalid', label, reason: 'id: an earlier row has this id' });
+    } else {
+      batchIds.add(record.id);
+      batch.places.push(createNewPlace(record, source.name, gazetteer));
+    }
+  }
+
+  let rowCount = 0;
   for await (const row of readRows(source)) {
-    addRow(batch, row);
-    if (batch.recordsById.size + batch.areas.length + batch.errors.length === BATCH_ROW_COUNT) {
+    if (row.kind === 'place') addPlace(row.label, row.record);
+    else if (row.kind === 'area') batch.areas.push(row.area);
+    else batch.invalidRows.push(row);
+
+    rowCount++;
+    // Lets the previous batch's transaction send its next statement.
+    if (rowCount % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+    if (rowCount % BATCH_ROW_COUNT === 0) {
       yield batch;
       batch = createBatch();
+      batchIds.clear();
     }
   }
   yield batch;
@@ -35,28 +73,5 @@ async function* readRows({ name, rows }: CatalogSource): AsyncGenerator<SourceRo
 }
 
 function createBatch(): Batch {
-  return { recordsById: new Map(), areas: [], errors: [] };
-}
-
-function addRow(batch: Batch, row: SourceRow): void {
-  if (row.kind === 'area') {
-    batch.areas.push(row.area);
-  } else if (row.kind === 'invalid') {
-    batch.errors.push(`${row.label}: ${row.reason}`);
-  } else {
-    addRecord(batch, row.label, row.record);
-  }
-}
-
-function addRecord(batch: Batch, label: string, input: unknown): void {
-  const { data: record, error } = placeRecordSchema.safeParse(input);
-  if (error) {
-    addRow(batch, createInvalidRow(label, error));
-  } else if (batch.recordsById.has(record.id)) {
-    batch.errors.push(
-      `${label}: id: ${JSON.stringify(record.id)} is already used by an earlier row`,
-    );
-  } else {
-    batch.recordsById.set(record.id, record);
-  }
+  return { places: [], areas: [], invalidRows: [] };
 }

@@ -10,11 +10,15 @@ export interface Area {
   geometry: Point | Polygon | MultiPolygon;
 }
 
+export interface InvalidRow {
+  kind: 'invalid';
+  label: string;
+  reason: string;
+}
+
 /** `label` identifies the row in a report, such as "line 12". */
 export type SourceRow =
-  | { kind: 'place'; label: string; record: unknown }
-  | { kind: 'area'; area: Area }
-  | { kind: 'invalid'; label: string; reason: string };
+  { kind: 'place'; label: string; record: unknown } | { kind: 'area'; area: Area } | InvalidRow;
 
 /** A file or a download, as a stream of rows. */
 export interface CatalogSource {
@@ -29,7 +33,7 @@ export function toPlaceRows(records: unknown[]): SourceRow[] {
   return records.map((record, index) => ({ kind: 'place', label: `record ${index + 1}`, record }));
 }
 
-export function createInvalidRow(label: string, { issues }: ZodError): SourceRow {
+export function createInvalidRow(label: string, { issues }: ZodError): InvalidRow {
   const reasons = issues
     .slice(0, MAX_REASON_COUNT)
     .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message));

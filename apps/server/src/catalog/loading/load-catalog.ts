@@ -32,12 +32,14 @@ export async function loadSource(
       // Concurrent loads take turns, or each would miss the other's duplicates.
       await sql`select pg_advisory_xact_lock(hashtext('catalog'))`.execute(transaction);
       await writeAreas(transaction, batch.areas);
-      return writePlaces(transaction, [...batch.recordsById.values()], source);
+      return writePlaces(transaction, batch.places, source.attribution);
     });
     for (const { outcome } of changes) counts[outcome]++;
     counts.areas += batch.areas.length;
-    counts.invalid += batch.errors.length;
-    errors.push(...batch.errors.slice(0, MAX_REPORTED_ERROR_COUNT - errors.length));
+    counts.invalid += batch.invalidRows.length;
+    for (const { label, reason } of batch.invalidRows) {
+      if (errors.length < MAX_REPORTED_ERROR_COUNT) errors.push(`${label}: ${reason}`);
+    }
     await onBatch?.(
       { counts, errors },
       changes.map(({ place }) => place.id),

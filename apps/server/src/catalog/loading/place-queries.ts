@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { getCell } from '../cells';
 import type { CatalogPlaceRow } from '../place-matches';
-import { getSearchTerms } from '../search-terms';
-
-export type NewPlace = Omit<CatalogPlaceRow, 'rowId'>;
+import type { NewPlace } from './new-place';
 
 export async function findPlacesById(
   database: Database,
@@ -19,14 +18,14 @@ export async function findPlacesById(
 
 /** Inserts `places` with their search terms. */
 export async function insertPlaces(database: Database, places: NewPlace[]): Promise<void> {
-  const placesWithTerms = places.map((place) => ({ ...place, terms: getSearchTerms(place) }));
+  const rows = places.map((place) => ({ ...place, cell: getCell(place) }));
   await sql`
     with place as (
       select nextval('catalog_places_row_id_seq') as row_id, *
-      from json_to_recordset(${JSON.stringify(placesWithTerms)}) as place (
+      from json_to_recordset(${JSON.stringify(rows)}) as place (
         id text, source text, name text, "altNames" text[], address text, lat float8, lng float8,
         type text, cuisine text, city text, neighbourhood text, "hasOwnNeighbourhood" boolean,
-        website text, phone text, instagram text, "isApproximate" boolean, terms json
+        website text, phone text, instagram text, "isApproximate" boolean, cell integer, terms json
       )
     ), inserted_places as (
       insert into catalog_places (
@@ -42,7 +41,7 @@ export async function insertPlaces(database: Database, places: NewPlace[]): Prom
     )
     insert into catalog_terms (place_row_id, lat, lng, cell, term, name_key)
     select row_id, lat, lng, cell, term, "nameKey"
-    from place, json_to_recordset(terms) as search_term (cell integer, term text, "nameKey" text)
+    from place, json_to_recordset(terms) as search_term (term text, "nameKey" text)
   `.execute(database);
 }
 

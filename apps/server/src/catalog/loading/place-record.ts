@@ -1,6 +1,7 @@
 import { MAX_PLACE_NAME_LENGTH, providerPlaceIdSchema } from '@restaurant-list/core/place';
 import { removeUnstorableCharacters } from '@restaurant-list/core/text';
 import { z } from 'zod';
+import { roundDegrees } from '../cells';
 
 const MAX_ALT_NAME_COUNT = 12;
 const INSTAGRAM_HANDLE_PATTERN =
@@ -22,7 +23,8 @@ function createDegreesSchema(maxDegrees: number) {
   const message = `expected a number from -${maxDegrees} to ${maxDegrees}`;
   return z
     .union([z.number(), z.string().trim().min(1, message).transform(Number)], message)
-    .pipe(z.number(message).min(-maxDegrees, message).max(maxDegrees, message));
+    .pipe(z.number(message).min(-maxDegrees, message).max(maxDegrees, message))
+    .transform(roundDegrees);
 }
 
 /** A dataset record, as one line of NDJSON holds it. Every other source is converted to this. */

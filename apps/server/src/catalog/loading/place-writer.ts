@@ -1,12 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { classifyPlace } from '@restaurant-list/core/place-type';
 import type { Database } from '../../database/connection';
-import { loadGazetteer, type Gazetteer } from '../gazetteer';
 import { findMatchingRows, type CatalogPlaceRow } from '../place-matches';
 import { saveAttributions } from './attributions';
-import type { CatalogSource } from './catalog-source';
-import { deletePlaces, findPlacesById, insertPlaces, type NewPlace } from './place-queries';
-import type { PlaceRecord } from './place-record';
+import { joinPlaces, type NewPlace } from './new-place';
+import { deletePlaces, findPlacesById, insertPlaces } from './place-queries';
 
 export type PlaceOutcome = 'added' | 'updated' | 'unchanged' | 'joined';
 
@@ -17,16 +14,14 @@ export interface PlaceChange {
   previous?: CatalogPlaceRow;
 }
 
-/** Stores a batch of records. Call it in a transaction, so that a search never sees half of it. */
+/** Stores a batch of places. Call it in a transaction, so that a search never sees half of it. */
 export async function writePlaces(
   transaction: Database,
-  records: PlaceRecord[],
-  source: CatalogSource,
+  places: NewPlace[],
+  attribution: string | undefined,
 ): Promise<PlaceChange[]> {
-  const gazetteer = await loadGazetteer();
-  const places = records.map((record) => toNewPlace(record, source.name, gazetteer));
   const sourceNames = new Set(places.map((place) => place.source));
-  await saveAttributions(transaction, sourceNames, source.attribution);
+  await saveAttributions(transaction, sourceNames, attribution);
 
   // One source at a time, so that duplicates inside the batch are found like any others.
   const changes = [];
@@ -37,18 +32,6 @@ export async function writePlaces(
     changes.push(...sourceChanges);
   }
   return changes;
-}
-
-function toNewPlace(record: PlaceRecord, defaultSource: string, gazetteer: Gazetteer): NewPlace {
-  const { approximate, ...fields } = record;
-  return {
-    ...fields,
-    ...classifyPlace(record.type, record.name),
-    source: /^([a-z][\w-]*):/i.exec(record.id)?.[1] ?? defaultSource,
-    city: record.city || (gazetteer.findNearestCity(record)?.name ?? ''),
-    hasOwnNeighbourhood: record.neighbourhood !== '',
-    isApproximate: approximate,
-  };
 }
 
 async function planChanges(database: Database, places: NewPlace[]): Promise<PlaceChange[]> {
@@ -71,7 +54,7 @@ async function planChanges(database: Database, places: NewPlace[]): Promise<Plac
     }
     const duplicate = duplicatesById.get(place.id);
     if (duplicate && !duplicate.isApproximate) {
-      return { outcome: 'joined', place: fillMissingFields(duplicate, place), previous: duplicate };
+      return { outcome: 'joined', place: joinPlaces(duplicate, place), previous: duplicate };
     }
     return { outcome: 'added', place, previous: duplicate };
   });
@@ -90,19 +73,10 @@ async function applyChanges(database: Database, changes: PlaceChange[]): Promise
   await insertPlaces(database, [...placesById.values()]);
 }
 
-function isUnchanged({ rowId, ...stored }: CatalogPlaceRow, place: NewPlace): boolean {
+function isUnchanged(
+  { rowId, ...stored }: CatalogPlaceRow,
+  { terms, ...place }: NewPlace,
+): boolean {
   const neighbourhood = place.hasOwnNeighbourhood ? place.neighbourhood : stored.neighbourhood;
   return isDeepStrictEqual(stored, { ...place, neighbourhood });
-}
-
-/** Keeps the first source's id, name and position, and takes what it lacks from `duplicate`. */
-function fillMissingFields({ rowId, ...stored }: CatalogPlaceRow, duplicate: NewPlace): NewPlace {
-  return {
-    ...stored,
-    ...classifyPlace(`${stored.type};${duplicate.type}`, stored.name),
-    address: stored.address || duplicate.address,
-    website: stored.website || duplicate.website,
-    phone: stored.phone || duplicate.phone,
-    instagram: stored.instagram || duplicate.instagram,
-  };
 }

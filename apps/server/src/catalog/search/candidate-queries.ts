@@ -10,18 +10,19 @@ export interface SearchCandidate extends CatalogPlace {
 const MAX_WORLDWIDE_ENTRY_COUNT = 300;
 
 const MATCHES_PATTERNS = `(scan.patterns is null or name_key like all (scan.patterns))`;
+const COSINE_OF_DISTANCE = `
+  scan.sin_lat * sin(radians(entry.lat))
+  + scan.cos_lat * cos(radians(entry.lat)) * cos(radians(entry.lng - scan.lng))`;
 const BEST_ROWS = `
-  order by
-    abs(length(name_key) - scan."keyLength") > 1,
-    point(entry.lng * scan."lngScale", entry.lat) <-> scan.origin
+  order by abs(length(name_key) - scan."keyLength") > 1, ${COSINE_OF_DISTANCE} desc
   limit scan."rowLimit"`;
 
 const FIND_CANDIDATES_SQL = `
   with scan as (
-    select *, point(lng * "lngScale", lat) as origin
+    select *, sin(radians(lat)) as sin_lat, cos(radians(lat)) as cos_lat
     from json_to_recordset($1) as (
       "minTerm" text, "maxTerm" text, "rowLimit" integer, patterns text[], "keyLength" integer,
-      cells integer[], lat float8, lng float8, "lngScale" float8
+      cells integer[], lat float8, lng float8
     )
   )
   select

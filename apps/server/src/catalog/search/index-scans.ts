@@ -1,12 +1,14 @@
-import { getCellsAround, getLongitudeScale } from '../cells';
+import type { Coordinates } from '@restaurant-list/core/geo';
+import { getCellsAround, roundDegrees } from '../cells';
 import { toReversedTerm, toTypeTerm, truncateTerm } from '../search-terms';
 import type { ParsedQuery } from './parsed-query';
-import { getMaxTypoCount } from './typos';
+import { splitAtTypoWindows, type TypoWindow } from './typos';
 
 export const NEARBY_RADIUS_METERS = 25_000;
 
 const LAST_CODE_POINT = '\u{10ffff}';
-const TYPO_WINDOW_COUNT = 4;
+/** A shorter prefix matches thousands of terms in a large city. */
+const MIN_SELECTIVE_LENGTH = 3;
 const MAX_SCANNED_WORD_COUNT = 2;
 
 /** One range of `catalog_terms`, from which the `rowLimit` nearest places become candidates. */
@@ -20,18 +22,20 @@ export interface IndexScan {
   keyLength?: number;
   /** Unset for a worldwide scan. */
   cells?: number[];
+  /** The position from which distance is measured. */
   lat?: number;
   lng?: number;
-  lngScale?: number;
 }
 
 /** Plans the scans that find correctly spelled names, words of names, and kinds of place. */
 export function planLiteralScans(query: ParsedQuery): IndexScan[] {
-  const { key, words, distinctiveWords, typeLabel } = query;
-  const scans: IndexScan[] = [
-    { ...getExactRange(key), keyLength: key.length, rowLimit: 10 },
-    { ...getPrefixRange(key), rowLimit: 20 },
-  ];
+  const { key, words, distinctiveWords, typeLabel, origin, userLocation } = query;
+  const exactScan = { ...getExactRange(key), keyLength: key.length, rowLimit: 10 };
+  const scans: IndexScan[] = [exactScan, { ...getPrefixRange(key), rowLimit: 20 }];
+  if (userLocation && origin !== userLocation) {
+    // A chain's branch nearest to the user, besides those nearest to the centre of the city.
+    scans.push({ ...exactScan, ...toSortOrigin(userLocation), rowLimit: 3 });
+  }
   if (words.length > 1) {
     // The longest word is usually the rarest.
     const [longestWord = key, ...otherWords] = sortByLength(distinctiveWords);
@@ -46,43 +50,49 @@ export function planLiteralScans(query: ParsedQuery): IndexScan[] {
   return [...toNearbyScans(query, scans), ...toWorldwideScans(query, scans)];
 }
 
-/** Plans the scans that find a name despite a typo or words that are not part of it. */
-export function planFuzzyScans(query: ParsedQuery): IndexScan[] {
+/** Plans the narrow scans that find a name despite a typo, or followed by a description. */
+export function planTypoScans(query: ParsedQuery): IndexScan[] {
   const windows = splitAtTypoWindows(query.key);
-  const typoScan = { keyLength: query.key.length, rowLimit: 10 };
-  const headScans = windows.map(({ head, tail }) => ({
-    ...getPrefixRange(head),
-    patterns: [toContainsPattern(tail)],
-    ...typoScan,
-  }));
-  const tailScans = windows
-    .filter(({ head, tail }) => tail.length >= head.length)
-    .map(({ tail }) => ({ ...getPrefixRange(toReversedTerm(tail)), ...typoScan }));
+  const nearbyScans = windows.map((window) =>
+    isHeadSelective(window) ? planHeadScan(query, window) : planTailScan(query, window),
+  );
+  // A worldwide scan is cut short when its range is a common word, so both ends are tried.
+  const worldwideScans = windows.flatMap((window) => [
+    ...(isHeadSelective(window) ? [planHeadScan(query, window)] : []),
+    ...(window.tail.length >= MIN_SELECTIVE_LENGTH ? [planTailScan(query, window)] : []),
+  ]);
   const leadingScans = planLeadingWordScans(query);
-
   return [
-    ...toNearbyScans(query, [...headScans, ...leadingScans, ...planSingleWordScans(query)]),
-    ...toWorldwideScans(query, [...headScans.slice(1), ...tailScans, ...leadingScans]),
+    ...toNearbyScans(query, [...nearbyScans, ...leadingScans]),
+    ...toWorldwideScans(query, [...worldwideScans, ...leadingScans]),
   ];
 }
 
-/**
- * Splits `key` around each of a few overlapping windows. One typo after the first character
- * falls inside one window, which leaves that window's head and tail intact.
- */
-function splitAtTypoWindows(key: string): { head: string; tail: string }[] {
-  if (getMaxTypoCount(key) === 0) return [];
+/** Plans the wide scans that find part of a name with an early typo, or any one of the words. */
+export function planBroadScans(query: ParsedQuery): IndexScan[] {
+  const [initial = ''] = query.key;
+  const earlyTypoScans = splitAtTypoWindows(query.key)
+    .filter((window) => !isHeadSelective(window))
+    .map(({ head, tail }) => ({
+      ...getPrefixRange(head || initial),
+      patterns: [toContainsPattern(tail)],
+      rowLimit: 10,
+    }));
+  return toNearbyScans(query, [...earlyTypoScans, ...planSingleWordScans(query)]);
+}
 
-  const characters = [...key].slice(0, 36);
-  const step = Math.ceil((characters.length - 2) / TYPO_WINDOW_COUNT);
-  const windows = [];
-  for (let start = 1; start < characters.length - 1; start += step) {
-    windows.push({
-      head: characters.slice(0, start).join(''),
-      tail: characters.slice(start + step + 1).join(''),
-    });
-  }
-  return windows;
+function isHeadSelective({ head, tail }: TypoWindow): boolean {
+  return head.length >= Math.min(MIN_SELECTIVE_LENGTH, tail.length);
+}
+
+function planHeadScan({ key }: ParsedQuery, { head, tail }: TypoWindow): IndexScan {
+  const patterns = [toContainsPattern(`${head}%${tail}`)];
+  return { ...getPrefixRange(head), patterns, keyLength: key.length, rowLimit: 8 };
+}
+
+function planTailScan({ key }: ParsedQuery, { head, tail }: TypoWindow): IndexScan {
+  const range = getPrefixRange(toReversedTerm(tail));
+  return { ...range, patterns: [`${head}%`], keyLength: key.length, rowLimit: 8 };
 }
 
 /** Finds "Lilia" for "lilia williamsburg", where the last words describe the place. */
@@ -101,20 +111,20 @@ function planSingleWordScans({ distinctiveWords }: ParsedQuery): IndexScan[] {
     .map((word) => ({ ...getPrefixRange(word), rowLimit: 6 }));
 }
 
-function toNearbyScans(query: ParsedQuery, scans: IndexScan[]): IndexScan[] {
-  if (!query.origin) return [];
-  const cells = getCellsAround(query.origin, NEARBY_RADIUS_METERS);
-  return scans.map((scan) => ({ ...scan, ...getSortOrigin(query), cells }));
+function toNearbyScans({ origin }: ParsedQuery, scans: IndexScan[]): IndexScan[] {
+  if (!origin) return [];
+  const cells = getCellsAround(origin, NEARBY_RADIUS_METERS);
+  return scans.map((scan) => ({ cells, ...toSortOrigin(origin), ...scan }));
 }
 
-function toWorldwideScans(query: ParsedQuery, scans: IndexScan[]): IndexScan[] {
-  if (query.isCityQuery) return [];
-  if (!query.origin) return scans;
-  return scans.map((scan) => ({ ...scan, ...getSortOrigin(query), rowLimit: 5 }));
+function toWorldwideScans({ origin, isCityQuery }: ParsedQuery, scans: IndexScan[]): IndexScan[] {
+  if (isCityQuery) return [];
+  if (!origin) return scans;
+  return scans.map((scan) => ({ ...scan, ...toSortOrigin(origin), rowLimit: 5 }));
 }
 
-function getSortOrigin({ origin }: ParsedQuery) {
-  return origin && { lat: origin.lat, lng: origin.lng, lngScale: getLongitudeScale(origin.lat) };
+function toSortOrigin({ lat, lng }: Coordinates): Coordinates {
+  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }
 
 function getExactRange(term: string) {

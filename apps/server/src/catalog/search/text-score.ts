@@ -7,9 +7,10 @@ import { countPrefixTypos, countTypos, getMaxTypoCount } from './typos';
 /** The score of each kind of match, with a query for "The Palm Court" as an example. */
 export const TEXT_SCORES = {
   wholeName: 1, // the palm court
+  wholeKey: 0.99, // thepalmcourt
   distinctiveWords: 0.92, // palm court restaurant
   leadingWords: 0.88, // the palm
-  type: 0.88, // afternoon tea
+  type: 0.86, // tea room
   innerWords: 0.85, // court
   prefix: 0.84, // the pal
   innerPrefix: 0.76, // cour
@@ -40,11 +41,12 @@ function getTokenSuffixes(foldedName: string): string[] {
 }
 
 function scoreLiteralMatch(
-  { key, distinctiveWords }: ParsedQuery,
+  { words, key, distinctiveWords }: ParsedQuery,
   foldedName: string,
   suffixes: string[],
 ): number | undefined {
-  if (suffixes[0] === key) return TEXT_SCORES.wholeName;
+  if (foldedName === words.join(' ')) return TEXT_SCORES.wholeName;
+  if (suffixes[0] === key) return TEXT_SCORES.wholeKey;
   if (getDistinctiveKey(foldedName) === distinctiveWords.join(''))
     return TEXT_SCORES.distinctiveWords;
 

@@ -32,14 +32,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- lookup reads one range of an index and never the table.
     create table catalog_terms (
       place_row_id integer not null,
-      cell integer,
+      cell integer not null,
       lat real not null,
       lng real not null,
       term text collate "C" not null,
       name_key text collate "C" not null
     );
     create index catalog_terms_nearby on catalog_terms (cell, term)
-      include (place_row_id, lat, lng, name_key) where cell is not null;
+      include (place_row_id, lat, lng, name_key);
     create index catalog_terms_worldwide on catalog_terms (term, lat)
       include (place_row_id, lng, name_key);
     create index catalog_terms_place on catalog_terms (place_row_id);
