@@ -1,8 +1,8 @@
 import type { ActivityItem } from '@restaurant-list/core/activity';
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { CuisineIcon } from '../../ui/cuisine-icon';
-import { Row } from '../../ui/row';
+import { joinDetails } from '../../ui/format';
 import { Text } from '../../ui/text';
 import { createStylesHook, radii, spacing } from '../../ui/theme';
 import { formatAddition, formatAge, formatPlaceNames } from './activity-text';
@@ -10,24 +10,34 @@ import { formatAddition, formatAge, formatPlaceNames } from './activity-text';
 export function ActivityRow({ item, nowMs }: { item: ActivityItem; nowMs: number }) {
   const styles = useStyles();
   return (
-    <Row
-      title={formatPlaceNames(item)}
-      subtitle={formatAddition(item)}
-      leading={<CuisineIcon cuisine={item.places[0].cuisine} />}
-      trailing={
-        <View style={styles.status}>
-          <Text variant="footnote" color="secondaryText">
-            {formatAge(nowMs - Date.parse(item.addedAt))}
-          </Text>
-          {item.isUnread && <View role="img" aria-label="New" style={styles.unreadDot} />}
-        </View>
-      }
+    <Pressable
+      role="button"
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       onPress={() => router.push(`/list/${item.list.id}`)}
-    />
+    >
+      <CuisineIcon cuisine={item.places[0].cuisine} />
+      <View style={styles.labels}>
+        <Text variant="headline" numberOfLines={3}>
+          {formatPlaceNames(item)}
+        </Text>
+        <Text variant="subhead" color="secondaryText">
+          {joinDetails(formatAddition(item), formatAge(nowMs - Date.parse(item.addedAt)))}
+        </Text>
+      </View>
+      {item.isUnread && <View role="img" aria-label="New" style={styles.unreadDot} />}
+    </Pressable>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    outlineOffset: -2,
+  },
+  pressed: { backgroundColor: colors.fill },
+  labels: { flex: 1 },
   unreadDot: { width: 10, height: 10, borderRadius: radii.round, backgroundColor: colors.tint },
 }));
