@@ -38,7 +38,7 @@ async function findItemRows(
     ? sql`(added_at, batch_id) < (${new Date(cursor.addedAt)}, ${cursor.id})`
     : sql`true`;
 
-  // The inner limit stops the index scan of each list after one page.
+  // Each list contributes at most one page of batches, and only the final page gets previews.
   const { rows } = await sql<ItemRow>`
     with page as (
       select sources.*, batches.*

@@ -5,8 +5,8 @@ import pg from 'pg';
 import type { Logger } from '../../logger';
 
 const RECONNECT_DELAY_MS = 500;
-const HEALTH_CHECK_INTERVAL_MS = 15 * SECOND_MS;
-const RESPONSE_TIMEOUT_MS = 5 * SECOND_MS;
+export const HEALTH_CHECK_INTERVAL_MS = 15 * SECOND_MS;
+export const RESPONSE_TIMEOUT_MS = 5 * SECOND_MS;
 
 interface NotificationListenerOptions {
   databaseUrl: string;

@@ -31,6 +31,20 @@ test('a burst of changes is merged into one poke', async () => {
   );
 });
 
+test('every socket of a large audience is poked', async () => {
+  const hub = createSocketHub({ logger, loadListIds: async () => ['rome'] });
+  const sockets = Array.from({ length: 150 }, createFakeSocket);
+  const getPokeCounts = () => new Set(sockets.map((socket) => socket.send.mock.calls.length));
+  sockets.forEach((socket, index) =>
+    hub.addSocket(socket, { ...SESSION, userId: `user-${index}` }),
+  );
+  await expect.poll(getPokeCounts).toEqual(new Set([1]));
+
+  hub.pokeList('rome');
+
+  await expect.poll(getPokeCounts, { timeout: 10_000 }).toEqual(new Set([2]));
+});
+
 test('a socket whose access check fails is closed', async () => {
   const hub = createSocketHub({ logger, loadListIds: () => Promise.reject(new Error('Timeout')) });
   const socket = createFakeSocket();
