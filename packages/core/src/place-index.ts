@@ -1,6 +1,13 @@
+import { getDistanceMeters } from './geo';
 import { getDistinctiveWords, splitNameWords } from './names';
 import type { PlaceDetails } from './place';
-import { isSameRestaurant } from './same-restaurant';
+import { isSameRestaurant, MAX_DUPLICATE_DISTANCE_METERS } from './same-restaurant';
+
+// Bounds the work for a file of thousands of similar names at one position.
+const MAX_COMPARISON_COUNT = 10;
+
+// The preview plans again after each tick, and folding every name each time is slow on a phone.
+const nameKeysByPlace = new WeakMap<PlaceDetails, string[]>();
 
 interface PlaceIndex {
   addPlace(place: PlaceDetails): void;
@@ -17,7 +24,7 @@ export function createPlaceIndex(distinctIds: ReadonlySet<string>): PlaceIndex {
     addPlace(place) {
       placesById.set(place.providerPlaceId, place);
       if (distinctIds.has(place.providerPlaceId)) return;
-      for (const key of getNameKeys(place.name)) {
+      for (const key of getNameKeys(place)) {
         const placesWithKey = placesByNameKey.get(key) ?? [];
         placesWithKey.push(place);
         placesByNameKey.set(key, placesWithKey);
@@ -25,14 +32,25 @@ export function createPlaceIndex(distinctIds: ReadonlySet<string>): PlaceIndex {
     },
     findDuplicate: (place) =>
       placesById.get(place.providerPlaceId) ??
-      getNameKeys(place.name)
-        .map((key) => placesByNameKey.get(key)?.find((other) => isSameRestaurant(place, other)))
-        .find(Boolean),
+      getNameKeys(place)
+        .flatMap((key) => selectNearbyPlaces(placesByNameKey.get(key) ?? [], place))
+        .find((other) => isSameRestaurant(place, other)),
   };
 }
 
+function selectNearbyPlaces(places: PlaceDetails[], center: PlaceDetails): PlaceDetails[] {
+  return places
+    .filter((place) => getDistanceMeters(place, center) <= MAX_DUPLICATE_DISTANCE_METERS)
+    .slice(0, MAX_COMPARISON_COUNT);
+}
+
 /** Two names that `isSameRestaurant` accepts share at least one of these keys. */
-function getNameKeys(name: string): string[] {
-  const words = splitNameWords(name);
-  return [...new Set([words.join(''), getDistinctiveWords(words).join('')])];
+function getNameKeys(place: PlaceDetails): string[] {
+  const cachedKeys = nameKeysByPlace.get(place);
+  if (cachedKeys) return cachedKeys;
+
+  const words = splitNameWords(place.name);
+  const keys = [...new Set([words.join(''), getDistinctiveWords(words).join('')])];
+  nameKeysByPlace.set(place, keys);
+  return keys;
 }

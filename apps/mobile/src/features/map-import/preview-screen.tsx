@@ -8,6 +8,7 @@ import { useMemo, useState } from 'react';
 import { usePlaces } from '../../data/collection-hooks';
 import { getErrorMessage } from '../../data/error-message';
 import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
 import { formatCount } from '../../ui/format';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
