@@ -8,7 +8,7 @@ import {
   MAX_DUPLICATE_DISTANCE_METERS,
 } from '@restaurant-list/core/same-restaurant';
 import type { Gazetteer } from '../../catalog/gazetteer';
-import { getNameVariants } from './name-variants';
+import { getNameVariants, hidesTypeConflict } from './name-variants';
 import { isInArea, toCityArea, type SearchArea } from './search-areas';
 
 const MAX_ALTERNATIVE_COUNT = 4;
@@ -56,10 +56,10 @@ async function matchInArea(
   for (const variant of getNameVariants(gazetteer, name, area?.center)) {
     const { results } = await placeSearch.search(variant, area?.center);
     const places = results.map(toPlaceDetails).filter((place) => !area || isInArea(place, area));
-    // Only one side is shortened, or "Joe's Pizza" would equal "Joe's Coffee".
+    // Either name may be shortened, but never both.
     const branches = places.filter(
       (place) =>
-        isSameName(variant, place.name) ||
+        (isSameName(variant, place.name) && !hidesTypeConflict(name, variant, place.name)) ||
         getNameVariants(gazetteer, place.name, place).some((other) => isSameName(name, other)),
     );
     if (branches.length > 0)
@@ -76,12 +76,12 @@ function isSameName(first: string, second: string): boolean {
   return isSameRestaurant({ ...position, name: first }, { ...position, name: second });
 }
 
-/** True when the distinctive words of one name start the other: "Luna Inn", "Luna Inn & Garden". */
-function hasSameStart(first: string, second: string): boolean {
-  const secondWords = getDistinctiveWords(splitNameWords(second));
-  return getDistinctiveWords(splitNameWords(first))
-    .slice(0, secondWords.length)
-    .every((word, index) => word === secondWords[index]);
+/** True for "Luna Inn" and "Luna Inn & Garden", but not for "Luna Garden" and "Café Luna". */
+function hasSameStart(rowName: string, resultName: string): boolean {
+  const resultWords = getDistinctiveWords(splitNameWords(resultName));
+  return getDistinctiveWords(splitNameWords(rowName))
+    .slice(0, 2)
+    .every((word, index) => word === resultWords[index]);
 }
 
 /** Returns the one of `branches` that the row certainly means, if there is one. */

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@restaurant-list/core/time';
 import pMap from 'p-map';
 import pTimeout from 'p-timeout';
+import { SEARCH_TIMEOUT_MS } from '../extraction/extract-candidates';
 import {
   matchByName,
   NO_MATCH,
@@ -9,7 +10,6 @@ import {
   type RowMatch,
 } from './name-matching';
 
-const ROW_TIMEOUT_MS = 8 * SECOND_MS;
 // Shorter than the job's own deadline, so that a slow search costs rows and not the import.
 const TOTAL_TIMEOUT_MS = 30 * SECOND_MS;
 const CONCURRENCY = 4;
@@ -25,7 +25,7 @@ export function matchAllByName(
   return pMap(
     queries,
     (query) => {
-      const milliseconds = Math.min(ROW_TIMEOUT_MS, deadlineMs - performance.now());
+      const milliseconds = Math.min(SEARCH_TIMEOUT_MS, deadlineMs - performance.now());
       if (milliseconds <= 0) return TIMED_OUT;
       return pTimeout(matchByName(context, query), { milliseconds, fallback: () => TIMED_OUT });
     },

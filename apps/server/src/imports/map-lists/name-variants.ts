@@ -1,6 +1,6 @@
 import { getDistanceMeters, type Coordinates } from '@restaurant-list/core/geo';
 import { isGenericWord, splitNameWords } from '@restaurant-list/core/names';
-import { findTypeLabel } from '@restaurant-list/core/place-type';
+import { classifyPlace, findTypeLabel, inferCuisine } from '@restaurant-list/core/place-type';
 import type { Gazetteer } from '../../catalog/gazetteer';
 import { CITY_RADIUS_METERS } from './search-areas';
 
@@ -31,6 +31,14 @@ export function getNameVariants(
     if (words.every(isDescriptor)) return [...variants];
     variants.add(words.join(' '));
   }
+}
+
+/** True when "Nino Pizza", shortened to the `variant` "Nino", would match "Nino Coffee". */
+export function hidesTypeConflict(name: string, variant: string, recordName: string): boolean {
+  if (variant === name) return false;
+  const { type, cuisine } = classifyPlace('', name);
+  const hasLostType = type !== classifyPlace('', variant).type;
+  return hasLostType && !['other', cuisine].includes(inferCuisine('', recordName));
 }
 
 function isDescriptor(foldedPhrase: string): boolean {

@@ -6,7 +6,7 @@ import type { Gazetteer } from '../../catalog/gazetteer';
 import { findNeighbourhoods } from '../../catalog/neighbourhoods';
 import { findCatalogMatches } from '../../catalog/place-matches';
 import type { Database } from '../../database/connection';
-import { getNameVariants } from './name-variants';
+import { getNameVariants, hidesTypeConflict } from './name-variants';
 import { getDisplayName, type SourcePlace } from './source-document';
 
 export type PositionedPlace = SourcePlace & { coordinates: Coordinates };
@@ -63,9 +63,10 @@ async function findRecords(
   const records = await findCatalogMatches(database, lookups);
 
   const recordsByPlace = new Map<SourcePlace, PlaceDetails>();
-  for (const [index, { place }] of lookups.entries()) {
+  for (const [index, { place, name: variant }] of lookups.entries()) {
     const record = records[index];
-    if (record && !recordsByPlace.has(place)) recordsByPlace.set(place, record);
+    if (!record || recordsByPlace.has(place)) continue;
+    if (!hidesTypeConflict(place.name, variant, record.name)) recordsByPlace.set(place, record);
   }
   return recordsByPlace;
 }
