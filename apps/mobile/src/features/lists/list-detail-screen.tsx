@@ -32,7 +32,7 @@ function StoredListScreen({ list }: { list: List }) {
     <SelectableScreen
       browser={browser}
       list={list}
-      title="List"
+      title={browser.isMapRequested ? list.name : 'List'}
       headerActions={
         isOwner && (
           <>
@@ -41,13 +41,13 @@ function StoredListScreen({ list }: { list: List }) {
           </>
         )
       }
-      footer={isEditable && <AddPlacesButton listId={list.id} />}
     >
       <PlaceBrowser
         browser={browser}
         isSelectable={isEditable}
         header={
           <ListHeading list={list} placeCount={entries.length} isOwner={isOwner}>
+            {isEditable && <AddPlacesButton listId={list.id} />}
             <ListSharingSection list={list} />
           </ListHeading>
         }

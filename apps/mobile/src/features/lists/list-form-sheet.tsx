@@ -60,7 +60,7 @@ export function ListFormSheet({
             name="name"
             label="Name"
             placeholder="Date nights"
-            autoFocus
+            autoFocus={defaultValues.name === ''}
             enterKeyHint="done"
             onSubmitEditing={submitForm}
           />

@@ -21,7 +21,7 @@ interface ListScreenProps {
 export function ListScreen({ header, entries, footer }: ListScreenProps) {
   const browser = usePlaceBrowser(entries);
   return (
-    <Screen title="Shared list" footer={footer}>
+    <Screen title={browser.isMapRequested ? header.name : 'Shared list'} footer={footer}>
       <PlaceBrowser
         browser={browser}
         header={<ListHeading list={header} placeCount={entries.length} />}

@@ -12,7 +12,7 @@ import { spacing } from '../../ui/theme';
 import { CuisinePicker } from './cuisine-picker';
 
 export function PlaceDetailsSection({ place }: { place: Place }) {
-  const { providerPlaceId, address, phone, website } = place;
+  const { providerPlaceId, phone, website } = place;
   const { submitEdit } = useSyncEngine();
   const [isChoosingCuisine, setIsChoosingCuisine] = useState(false);
 
@@ -24,7 +24,6 @@ export function PlaceDetailsSection({ place }: { place: Place }) {
   return (
     <>
       <Section title="Details">
-        {address !== '' && <Detail label="Address" value={address} />}
         {phone !== '' && <Detail label="Phone" value={phone} />}
         {website !== '' && <Detail label="Website" value={website} />}
         <Row

@@ -20,7 +20,7 @@ interface PlaceHeaderProps {
 }
 
 export function PlaceHeader({ place, children }: PlaceHeaderProps) {
-  const { name, cuisine, website = '', phone = '' } = place;
+  const { name, cuisine, address = '', website = '', phone = '' } = place;
   return (
     <View style={styles.header}>
       <View style={styles.summary}>
@@ -34,9 +34,12 @@ export function PlaceHeader({ place, children }: PlaceHeaderProps) {
         >
           {name}
         </Text>
-        <Text color="secondaryText" align="center">
-          {describePlace(place)}
-        </Text>
+        <Text align="center">{describePlace(place)}</Text>
+        {address !== '' && (
+          <Text variant="subhead" color="secondaryText" align="center" selectable>
+            {address}
+          </Text>
+        )}
         {children}
       </View>
       <ActionTileGroup>
@@ -67,5 +70,5 @@ export function PlaceHeader({ place, children }: PlaceHeaderProps) {
 const styles = StyleSheet.create({
   header: { gap: spacing.lg },
   summary: { alignItems: 'center', gap: spacing.xs },
-  name: { maxWidth: '100%' },
+  name: { maxWidth: '100%', marginTop: spacing.xs },
 });

@@ -3,6 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/chip';
+import { ChipRow } from '../../ui/chip-row';
 import { Icon } from '../../ui/icon';
 import { SearchField } from '../../ui/search-field';
 import { commonStyles, spacing } from '../../ui/theme';
@@ -24,13 +25,15 @@ export function PlaceBrowserToolbar({
 }: PlaceBrowserToolbarProps) {
   return (
     <View style={styles.toolbar}>
-      <SearchField
-        label="Search names, notes, areas"
-        value={query}
-        autoFocus={autoFocus}
-        onChangeText={onChangeQuery}
-      />
-      <View style={styles.chips}>{children}</View>
+      <View style={styles.search}>
+        <SearchField
+          label="Search places and notes"
+          value={query}
+          autoFocus={autoFocus}
+          onChangeText={onChangeQuery}
+        />
+      </View>
+      <ChipRow>{children}</ChipRow>
     </View>
   );
 }
@@ -70,11 +73,6 @@ export function SelectionChip({ items, selection }: { items: PlaceItem[]; select
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
-    ...commonStyles.contentColumn,
-    gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  toolbar: { ...commonStyles.contentColumn, gap: spacing.xs, paddingVertical: spacing.sm },
+  search: { paddingHorizontal: spacing.lg },
 });

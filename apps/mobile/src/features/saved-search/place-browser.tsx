@@ -1,7 +1,7 @@
 import type { PlaceItem } from '@restaurant-list/core/place-item';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { GroupedItem } from '../../ui/grouped-item';
@@ -38,8 +38,8 @@ export function PlaceBrowser({
   onOpenItem = (item) => openPlace(item.place.providerPlaceId),
 }: PlaceBrowserProps) {
   const { query, setQuery, sortControl, selection, allItems, matchingItems } = browser;
+  const { isMapRequested, setIsMapRequested } = browser;
   const { selectedIds, toggleId } = selection;
-  const [isMapRequested, setIsMapRequested] = useState(false);
   const isWide = useWindowDimensions().width >= MIN_SPLIT_VIEW_WIDTH;
   const hasPlaces = allItems.length > 0;
   const mapChip = <MapChip isMapShown={isMapRequested} onChange={setIsMapRequested} />;
@@ -86,7 +86,8 @@ export function PlaceBrowser({
         <FlashList
           data={matchingItems}
           renderItem={renderItem}
-          keyExtractor={getItemKey}
+          // Keying by place would move sorted rows on screen but not in the focus and reading order.
+          keyExtractor={(_, index) => String(index)}
           ListHeaderComponent={
             <>
               {header}
@@ -103,10 +104,6 @@ export function PlaceBrowser({
       {isSplit && <ItemMap items={matchingItems} />}
     </View>
   );
-}
-
-function getItemKey(item: PlaceItem): string {
-  return item.place.providerPlaceId;
 }
 
 function ItemMap({ items }: { items: PlaceItem[] }) {

@@ -3,7 +3,6 @@ import { findRelevantRemark } from '@restaurant-list/core/saved-search';
 import { Pressable, View } from 'react-native';
 import { CheckboxMark } from '../../ui/checkbox-mark';
 import { CuisineIcon } from '../../ui/cuisine-icon';
-import { joinDetails } from '../../ui/format';
 import { Text } from '../../ui/text';
 import { commonStyles, createStylesHook, spacing } from '../../ui/theme';
 import { describePlace, formatDistance } from '../places/describe-place';
@@ -49,11 +48,8 @@ export function PlaceRow({
           <Text variant="headline" numberOfLines={2}>
             {place.name}
           </Text>
-          <Text variant="subhead" color="secondaryText" numberOfLines={2}>
-            {joinDetails(
-              describePlace(place),
-              distanceMeters !== undefined && formatDistance(distanceMeters),
-            )}
+          <Text variant="subhead" color="secondaryText" numberOfLines={1}>
+            {describePlace(place)}
           </Text>
           {remark !== undefined && (
             <Text variant="subhead" numberOfLines={query === '' ? 1 : 2}>
@@ -66,7 +62,14 @@ export function PlaceRow({
             </Text>
           )}
         </View>
-        {rating !== undefined && <RatingBadge rating={rating} />}
+        <View style={styles.figures}>
+          {rating !== undefined && <RatingBadge rating={rating} />}
+          {distanceMeters !== undefined && (
+            <Text variant="footnote" color="secondaryText">
+              {formatDistance(distanceMeters)}
+            </Text>
+          )}
+        </View>
         {isSelecting && <CheckboxMark isChecked={isSelected} />}
       </Pressable>
       {!isSaved && !isSelecting && <SaveEntryButton entry={{ placeRef: place }} />}
@@ -87,4 +90,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   pressed: { backgroundColor: colors.fill },
   labels: { flex: 1 },
+  figures: { alignItems: 'flex-end' },
 }));

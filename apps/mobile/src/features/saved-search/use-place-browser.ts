@@ -6,9 +6,10 @@ import { useSortOrder } from './use-sort-order';
 
 export type PlaceBrowserState = ReturnType<typeof usePlaceBrowser>;
 
-/** The search, sort and selection state that a screen shares with its PlaceBrowser. */
+/** The search, sort, map and selection state that a screen shares with its PlaceBrowser. */
 export function usePlaceBrowser(entries: readonly PlaceEntry[], { startsSelecting = false } = {}) {
   const [query, setQuery] = useState('');
+  const [isMapRequested, setIsMapRequested] = useState(false);
   const sortControl = useSortOrder('places');
   const selection = useSelection(startsSelecting);
   const { selectedIds } = selection;
@@ -17,5 +18,15 @@ export function usePlaceBrowser(entries: readonly PlaceEntry[], { startsSelectin
     () => selectedIds && allItems.filter(({ place }) => selectedIds.has(place.providerPlaceId)),
     [allItems, selectedIds],
   );
-  return { query, setQuery, sortControl, selection, allItems, matchingItems, selectedItems };
+  return {
+    query,
+    setQuery,
+    isMapRequested,
+    setIsMapRequested,
+    sortControl,
+    selection,
+    allItems,
+    matchingItems,
+    selectedItems,
+  };
 }

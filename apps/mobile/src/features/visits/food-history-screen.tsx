@@ -17,7 +17,7 @@ import { spacing } from '../../ui/theme';
 import { CollectionEmptyState } from '../places/collection-empty-state';
 import { openPlace } from '../places/open-place';
 import { formatCalendarDate } from './calendar-date';
-import { RatingStars } from './rating-stars';
+import { RatingBadge } from './rating-stars';
 
 const getMonth = (visit: Visit | undefined) => visit?.date.slice(0, 'YYYY-MM'.length);
 
@@ -77,7 +77,7 @@ function VisitRow({ visit }: { visit: Visit }) {
       title={place.name}
       subtitle={joinDetails(date, visit.comment)}
       leading={<CuisineIcon cuisine={place.cuisine} />}
-      trailing={<RatingStars rating={visit.rating} />}
+      trailing={<RatingBadge rating={visit.rating} />}
       onPress={() => openPlace(place.providerPlaceId)}
     />
   );

@@ -1,10 +1,8 @@
 import type { Cuisine } from '@restaurant-list/core/cuisine';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CuisineIcon } from '../../ui/cuisine-icon';
 import { radii, spacing } from '../../ui/theme';
-import { CARD_COLORS, CardText } from './review-card';
-
-const MIN_TALL_WINDOW_HEIGHT = 760;
+import { CARD_COLORS, CardText, useIsLargeCard } from './review-card';
 
 interface RankingRow {
   label: string;
@@ -21,7 +19,7 @@ interface RankingChartProps {
 
 /** Horizontal bars for as many of the leading rows as fit on a card. */
 export function RankingChart({ rows, formatValue = String }: RankingChartProps) {
-  const rowCount = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 5 : 3;
+  const rowCount = useIsLargeCard() ? 5 : 3;
   const maxValue = rows[0]?.value ?? 1;
   return (
     <View role="list" style={styles.chart}>

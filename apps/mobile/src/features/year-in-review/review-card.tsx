@@ -1,5 +1,7 @@
+import type { Cuisine } from '@restaurant-list/core/cuisine';
 import type { ComponentProps, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CuisineIcon } from '../../ui/cuisine-icon';
 import { Text } from '../../ui/text';
 import { radii, spacing } from '../../ui/theme';
 
@@ -19,6 +21,13 @@ const HEADLINE_SIZES = [
   { maxLength: 30, fontSize: 32 },
 ];
 const MIN_HEADLINE_SIZE = 24;
+const LARGE_CARD_HEADLINE_SCALE = 1.25;
+
+/** A large card has room for a larger headline, a badge and more chart rows. */
+export function useIsLargeCard(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= 375 && height >= 800;
+}
 
 interface ReviewCardProps {
   year: number;
@@ -26,6 +35,8 @@ interface ReviewCardProps {
   title: string;
   headline: string;
   caption: string;
+  /** Adds the cuisine's badge. */
+  cuisine?: Cuisine;
   /** The chart at the bottom of the card. */
   children: ReactNode;
 }
@@ -36,15 +47,23 @@ export function ReviewCard({
   title,
   headline,
   caption,
+  cuisine,
   children,
 }: ReviewCardProps) {
-  const fontSize =
+  const isLarge = useIsLargeCard();
+  const baseSize =
     HEADLINE_SIZES.find((size) => headline.length <= size.maxLength)?.fontSize ?? MIN_HEADLINE_SIZE;
+  const fontSize = isLarge ? baseSize * LARGE_CARD_HEADLINE_SCALE : baseSize;
   return (
     <View role="group" aria-label={title} style={[styles.card, { backgroundColor }]}>
       <View style={styles.ring} />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.summary}>
+          {isLarge && cuisine && (
+            <View style={styles.badge}>
+              <CuisineIcon cuisine={cuisine} size={72} />
+            </View>
+          )}
           <CardText role="heading" variant="headline">
             {title}
           </CardText>
@@ -82,6 +101,7 @@ const styles = StyleSheet.create({
   },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.xl },
   summary: { flexGrow: 1, gap: spacing.xs },
+  badge: { marginBottom: spacing.md },
   headline: { fontWeight: '800', letterSpacing: -0.5 },
   text: { color: CARD_COLORS.text },
 });

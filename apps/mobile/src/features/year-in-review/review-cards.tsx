@@ -41,6 +41,7 @@ function CuisineCard({ year, visitCount, cuisines }: YearReview) {
       year={year}
       backgroundColor="#14473F"
       title="Top cuisine"
+      cuisine={topCuisine?.cuisine}
       headline={topCuisine?.label ?? 'A bit of everything'}
       caption={
         topCuisine
@@ -67,6 +68,7 @@ function HighestRatedCard({ year, visitedPlaces }: YearReview) {
       year={year}
       backgroundColor="#6B1B3A"
       title="Highest-rated place"
+      cuisine={highestRated.place.cuisine}
       headline={highestRated.place.name}
       caption={`${formatRating(highestRated.averageRating)} stars from ${formatCount(highestRated.visitCount, 'visit')}.`}
     >

@@ -25,6 +25,13 @@ export function ReviewCarousel({ review }: { review: YearReview }) {
   const styles = useStyles();
   const carouselRef = useRef<CarouselRef>(null);
   const [activeIndex, setActiveIndex] = useState(0);
+
+  function showCard(index: number) {
+    if (index < 0 || index >= REVIEW_CARDS.length) return;
+    setActiveIndex(index);
+    carouselRef.current?.scrollTo({ index });
+  }
+
   return (
     <GestureHandlerRootView style={styles.container}>
       <Carousel
@@ -45,7 +52,7 @@ export function ReviewCarousel({ review }: { review: YearReview }) {
         <IconButton
           label="Previous card"
           glyph={ChevronLeft}
-          onPress={() => carouselRef.current?.prev()}
+          onPress={() => showCard(activeIndex - 1)}
         />
         <View
           accessible
@@ -60,7 +67,7 @@ export function ReviewCarousel({ review }: { review: YearReview }) {
         <IconButton
           label="Next card"
           glyph={ChevronRight}
-          onPress={() => carouselRef.current?.next()}
+          onPress={() => showCard(activeIndex + 1)}
         />
       </View>
     </GestureHandlerRootView>

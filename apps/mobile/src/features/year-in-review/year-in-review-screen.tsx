@@ -45,7 +45,7 @@ export function YearInReviewScreen() {
       ) : (
         <EmptyState
           glyph={Gift}
-          title={`Your ${selectedYear} opens on 1 December`}
+          title={`Your ${selectedYear} opens on 1\u00a0December`}
           message="Every visit you log until then will be in it."
         />
       )}
