@@ -88,6 +88,19 @@ test('search finds a mistyped word of a note while offline', async ({ page, cont
   await expect(getPlaceRows(page)).toHaveText([/Brace/]);
 });
 
+test('a long list stays virtualized while a place covers it', async ({ page, user }) => {
+  await seedPlaces(
+    user,
+    Array.from({ length: 150 }, () => ({ name: 'Stall' })),
+  );
+  await page.goto('/saved');
+
+  await page.getByRole('button', { name: 'Stall' }).first().click();
+  await getButton(page, 'Log visit').click();
+
+  expect(await page.getByText('Stall').count()).toBeLessThan(75);
+});
+
 test.describe('with a location', () => {
   test.use({ permissions: ['geolocation'], geolocation: { latitude: 41.9, longitude: 12.49 } });
 

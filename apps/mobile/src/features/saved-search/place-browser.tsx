@@ -1,11 +1,11 @@
 import type { PlaceItem } from '@restaurant-list/core/place-item';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { GroupedItem } from '../../ui/grouped-item';
 import { spacing } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 import { PlaceMap } from '../map/place-map';
 import { openPlace } from '../places/open-place';
 import { MapChip, PlaceBrowserToolbar, SelectionChip } from './place-browser-toolbar';
@@ -83,10 +83,10 @@ export function PlaceBrowser({
   return (
     <View style={styles.panes}>
       <View style={isSplit ? styles.sidebar : styles.fill}>
-        <FlashList
+        <VirtualList
           data={matchingItems}
           renderItem={renderItem}
-          // Keying by place would move sorted rows on screen but not in the focus and reading order.
+          // Rows hold no state, so a sort or search updates them instead of remounting them.
           keyExtractor={(_, index) => String(index)}
           ListHeaderComponent={
             <>
@@ -95,9 +95,6 @@ export function PlaceBrowser({
             </>
           }
           ListEmptyComponent={hasPlaces ? <NoMatches /> : emptyState}
-          // The default would follow the top row to its new index after a sort.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />
       </View>

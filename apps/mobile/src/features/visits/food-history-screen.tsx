@@ -1,6 +1,5 @@
 import { sortVisits } from '@restaurant-list/core/sort-order';
 import type { Visit } from '@restaurant-list/core/visit';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useMemo } from 'react';
@@ -14,6 +13,7 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 import { CollectionEmptyState } from '../places/collection-empty-state';
 import { openPlace } from '../places/open-place';
 import { formatCalendarDate } from './calendar-date';
@@ -35,10 +35,9 @@ export function FoodHistoryScreen() {
           <Button label="See your places" onPress={() => router.push('/saved')} />
         </CollectionEmptyState>
       ) : (
-        <FlashList
+        <VirtualList
           data={visits}
           keyExtractor={(visit) => visit.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
           renderItem={({ item: visit, index }) => {
             const isFirst = getMonth(visit) !== getMonth(visits[index - 1]);
