@@ -37,7 +37,10 @@ export function getCell({ lat, lng }: Coordinates): number {
 
 /** Returns the cells that cover a circle, across the antimeridian too. */
 export function getCellsAround(center: Coordinates, radiusMeters: number): number[] {
-  const { west, south, east, north } = getBoundingBox(center, radiusMeters);
+  return getCellsInBox(getBoundingBox(center, radiusMeters));
+}
+
+export function getCellsInBox({ west, south, east, north }: BoundingBox): number[] {
   const cells = [];
   for (let row = getRow(south); row <= getRow(north); row++) {
     for (let column = getColumn(west); column <= getColumn(east); column++) {

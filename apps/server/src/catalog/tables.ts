@@ -12,5 +12,5 @@ export interface CatalogTables {
     isApproximate: boolean;
   };
   catalogTerms: SearchTerm & { placeRowId: number; cell: number; lat: number; lng: number };
-  catalogAreas: { id: string; name: string; outline: string; size: Generated<number> };
+  catalogAreas: { id: string; name: string; outline: string; bounds: Generated<string> };
 }

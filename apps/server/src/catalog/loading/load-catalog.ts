@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import { reassignNeighbourhoods, writeAreas } from './area-queries';
+import { writeAreas } from './area-queries';
 import { readBatches } from './batches';
 import type { CatalogSource } from './catalog-source';
 import { writePlaces, type PlaceOutcome } from './place-writer';
@@ -48,9 +48,7 @@ export async function loadSource(
   return { counts, errors };
 }
 
-/** Completes one or more `loadSource` calls. */
-export async function finishLoad(database: Database, reports: LoadReport[]): Promise<void> {
-  if (reports.some(({ counts }) => counts.areas > 0)) await reassignNeighbourhoods(database);
-  // An index-only scan skips the table only for pages that a vacuum has marked visible.
+/** Run this after a load: an index-only scan skips the table only for vacuumed pages. */
+export async function vacuumCatalog(database: Database): Promise<void> {
   await sql`vacuum (analyze) catalog_terms, catalog_places, catalog_areas`.execute(database);
 }

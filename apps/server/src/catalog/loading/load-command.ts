@@ -2,7 +2,7 @@ import { SECOND_MS } from '@restaurant-list/core/time';
 import { SetupError } from '../../command';
 import type { Database } from '../../database/connection';
 import type { LoadRequest } from './load-arguments';
-import { finishLoad, loadSource, type LoadReport } from './load-catalog';
+import { loadSource, vacuumCatalog, type LoadReport } from './load-catalog';
 import { startReplacement } from './replacement';
 
 const PROGRESS_INTERVAL_MS = 2 * SECOND_MS;
@@ -16,7 +16,6 @@ export function runLoad(
   // A replacement keeps its ids in a temporary table, which only one connection can see.
   return database.connection().execute(async (connection) => {
     const replacement = shouldReplace ? await startReplacement(connection) : undefined;
-    const reports = [];
     for (const source of sources) {
       printLine(`Loading ${source.name}`);
       let lastProgressMs = performance.now();
@@ -31,12 +30,11 @@ export function runLoad(
       printReport(report, printLine);
       if (!hasValidRows(report))
         throw new SetupError(`${source.name} has no places or areas to load.`);
-      reports.push(report);
     }
 
     if (replacement)
       printLine(`Places removed: ${formatCount(await replacement.removeOtherPlaces())}`);
-    await finishLoad(database, reports);
+    await vacuumCatalog(database);
     printLine('Done.');
   });
 }

@@ -6,6 +6,7 @@ import {
   type ParquetQueryFilter,
 } from 'hyparquet';
 import { compressors } from 'hyparquet-compressors';
+import { DEFAULT_PARSERS } from 'hyparquet/src/convert.js';
 import type { BoundingBox } from '../cells';
 import type { SourceRow } from '../loading/catalog-source';
 import { convertOvertureRow, OVERTURE_COLUMNS } from './overture-rows';
@@ -20,24 +21,32 @@ export async function* readOvertureParquet(
   if (!fileColumns.includes('names')) {
     throw new Error('expected Overture places or divisions, but the file has no "names" column');
   }
-  const columns = OVERTURE_COLUMNS.filter((column) => fileColumns.includes(column));
-  const filter = boundingBox && createOverlapFilter(boundingBox);
+  const options = {
+    file,
+    metadata,
+    compressors,
+    columns: OVERTURE_COLUMNS.filter((column) => fileColumns.includes(column)),
+    filter: boundingBox && createOverlapFilter(boundingBox),
+    // Geometries are decoded one at a time, because a row group of borders has millions of vertices.
+    parsers: { geometryFromBytes: (bytes: Uint8Array) => bytes },
+  };
 
   let rowStart = 0;
   for (const rowGroup of metadata.row_groups) {
     const rowEnd = rowStart + Number(rowGroup.num_rows);
-    const rows = await parquetReadObjects({
-      file,
-      metadata,
-      compressors,
-      columns,
-      filter,
-      rowStart,
-      rowEnd,
-    });
-    for (const row of rows) yield* convertOvertureRow(row, `id ${String(row.id)}`);
+    yield* convertRows(await parquetReadObjects({ ...options, rowStart, rowEnd }));
     rowStart = rowEnd;
   }
+}
+
+function convertRows(rows: Record<string, unknown>[]): SourceRow[] {
+  return rows.flatMap((row) => {
+    const geometry: unknown =
+      row.geometry instanceof Uint8Array
+        ? DEFAULT_PARSERS.geometryFromBytes(row.geometry)
+        : row.geometry;
+    return convertOvertureRow({ ...row, geometry }, `id ${String(row.id)}`);
+  });
 }
 
 /** The reader checks this against each row group's statistics, and fetches none outside it. */

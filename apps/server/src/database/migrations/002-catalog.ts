@@ -49,20 +49,20 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id text collate "C" not null,
       name text not null,
       outline polygon not null,
-      size double precision not null generated always as (area(box(outline))) stored
+      bounds box not null generated always as (box(outline)) stored
     );
     create index on catalog_areas (id);
-    create index on catalog_areas using gist (outline);
+    create index on catalog_areas using gist (bounds);
 
     -- The smallest area that contains the position, else the nearest within about 2 km.
     create function find_area_name(lat double precision, lng double precision) returns text
     language sql stable
     return coalesce(
       (select name from catalog_areas
-        where outline @> polygon(box(point(lng, lat)))
-        order by size limit 1),
+        where bounds @> box(point(lng, lat)) and outline @> point(lng, lat)
+        order by area(bounds) limit 1),
       (select name from catalog_areas
-        where outline && polygon(box(point(lng - 0.02, lat - 0.02), point(lng + 0.02, lat + 0.02)))
+        where bounds && box(point(lng - 0.02, lat - 0.02), point(lng + 0.02, lat + 0.02))
         order by point(lng, lat) <-> outline limit 1)
     );
   `.execute(database);
