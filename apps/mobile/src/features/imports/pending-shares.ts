@@ -20,7 +20,7 @@ export function loadPendingShares(): PendingShare[] {
 }
 
 /** Takes over what the system share sheet delivered. Returns undefined when there is nothing. */
-export async function receiveShare(): Promise<PendingShare | undefined> {
+export function receiveShare(): PendingShare | undefined {
   const payloads = getSharedPayloads();
   const getValues = (...shareTypes: string[]) =>
     payloads.filter(({ shareType }) => shareTypes.includes(shareType)).map(({ value }) => value);
@@ -35,7 +35,7 @@ export async function receiveShare(): Promise<PendingShare | undefined> {
   for (const [index, uri] of imageUris.entries()) {
     const copy = getImageFile(requestId, index);
     copy.create({ intermediates: true });
-    copy.write(await new File(uri).bytes());
+    copy.write(new File(uri).bytesSync());
   }
   const share = { requestId, text, imageCount: imageUris.length };
   storedShares.save([share, ...loadPendingShares()]);

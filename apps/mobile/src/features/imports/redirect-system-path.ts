@@ -4,11 +4,14 @@ import { receiveShare } from './pending-shares';
 /** expo-sharing opens the app at SCHEME://expo-sharing on both platforms. */
 const SHARE_URL = /^[\w.+-]+:\/\/expo-sharing\b/;
 
-/** Routes a delivery from the share sheet to its import. Every other link passes through. */
-export async function redirectSystemPath({ path }: { path: string }): Promise<string> {
+/**
+ * Routes a delivery from the share sheet to its import. Every other link passes through.
+ * It is synchronous so that expo-router knows the launch path on its first render.
+ */
+export function redirectSystemPath({ path }: { path: string }): string {
   if (!SHARE_URL.test(path)) return path;
   try {
-    const share = await receiveShare();
+    const share = receiveShare();
     return share ? `/incoming/${share.requestId}` : '/import';
   } catch {
     // expo-router does not catch errors from this function.
