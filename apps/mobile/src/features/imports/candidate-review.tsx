@@ -48,13 +48,10 @@ export function CandidateReview({ job }: { job: ImportJob }) {
   }
 
   function addPlaces() {
-    confirmation.mutate(
-      { selections, destination: toDestination(listId) },
-      {
-        onSuccess: showOnMap,
-        onError: (error) => showErrorToast("Couldn't add places", getErrorMessage(error)),
-      },
-    );
+    // Success unmounts this screen, which would cancel a callback passed to `mutate`.
+    confirmation
+      .mutateAsync({ selections, destination: toDestination(listId) })
+      .then(showOnMap, (error) => showErrorToast("Couldn't add places", getErrorMessage(error)));
   }
 
   return (
@@ -92,6 +89,7 @@ export function CandidateReview({ job }: { job: ImportJob }) {
       {candidateToChange && (
         <MatchPicker
           candidate={candidateToChange}
+          near={selections[0]?.place}
           onPick={(place) => {
             updateCandidate(candidateToChange, replaceMatch(candidateToChange, place));
             setCandidateToChange(undefined);

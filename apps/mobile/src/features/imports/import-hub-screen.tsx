@@ -17,6 +17,7 @@ import { ScrollContent } from '../../ui/scroll-content';
 import { Section } from '../../ui/section';
 import { spacing } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
+import { FileImportRow } from '../map-import/file-import-row';
 import { isImportCapError } from './import-requests';
 import { ImportUsageRow } from './import-usage-row';
 import { ScreenshotImportRow } from './screenshot-import-row';
@@ -81,6 +82,7 @@ export function ImportHubScreen() {
         {isOnline && (
           <Section>
             <ScreenshotImportRow />
+            <FileImportRow />
           </Section>
         )}
         <UnfinishedImports />

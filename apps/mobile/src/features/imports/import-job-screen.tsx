@@ -6,6 +6,7 @@ import { getErrorMessage } from '../../data/error-message';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { MapListReview } from '../map-import/map-list-review';
 import { CandidateReview } from './candidate-review';
 import { ImportOutcome } from './import-outcome';
 import { ImportProgress } from './import-progress';
@@ -15,6 +16,9 @@ export function ImportJobScreen({ jobId }: { jobId: string }) {
   const jobQuery = useImportJob(jobId);
   const job = jobQuery.data;
 
+  if (job?.kind === 'mapList' && (job.status === 'review' || job.status === 'done')) {
+    return <MapListReview job={job} />;
+  }
   if (job?.status === 'review' && job.candidates.length > 0) return <CandidateReview job={job} />;
   return (
     <Screen title="Import">

@@ -1,4 +1,5 @@
 import type { Candidate } from '@restaurant-list/core/candidate';
+import type { Coordinates } from '@restaurant-list/core/geo';
 import type { PlaceDetails } from '@restaurant-list/core/place';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
@@ -12,19 +13,26 @@ import { PlacePicker } from '../add-place/place-picker';
 
 interface MatchPickerProps {
   candidate: Candidate;
+  /** Where to search and pin when the candidate itself has no position. */
+  near?: Coordinates;
   onPick: (place: PlaceDetails) => void;
   onClose: () => void;
 }
 
 /** A sheet with a candidate's other matches, which leads on to search and to a pin. */
-export function MatchPicker({ candidate, onPick, onClose }: MatchPickerProps) {
-  const { rawName, match, alternatives } = candidate;
+export function MatchPicker({ candidate, near, onPick, onClose }: MatchPickerProps) {
+  const { rawName, match, alternatives, row } = candidate;
   const [isSearching, setIsSearching] = useState(alternatives.length === 0);
+  const position = row?.near ?? match ?? near;
 
   return (
     <Sheet title={rawName} isFullHeight={isSearching} onClose={onClose}>
       {isSearching ? (
-        <PlacePicker initialQuery={rawName} onPick={onPick} />
+        <PlacePicker
+          initialQuery={rawName}
+          near={position && { lat: position.lat, lng: position.lng }}
+          onPick={onPick}
+        />
       ) : (
         <>
           <Section>
