@@ -15,6 +15,7 @@ import type { CatalogTables } from './tables';
 
 /** How far a record that is marked `approximate` may be from the restaurant. */
 const MAX_APPROXIMATE_DISTANCE_METERS = 600;
+const MAX_CANDIDATE_COUNT = 50;
 
 export type CatalogPlaceRow = Selectable<CatalogTables['catalogPlaces']>;
 
@@ -70,21 +71,20 @@ async function findCandidateRows(database: Database, targets: MatchTarget[]) {
       ...box,
     }));
   });
-  // The limit bounds the result for a degenerate dataset, and makes each lookup an index scan.
+  // The limits bound the work for a degenerate dataset, and make each lookup an index scan.
   const { rows } = await sql<CatalogPlaceRow & { targetIndex: number }>`
     select lookup.index as target_index, place.*
     from json_to_recordset(${JSON.stringify(lookups)}) as lookup (
       index integer, key text, source text, west real, south real, east real, north real
     )
     cross join lateral (
-      select catalog_places.*
-      from catalog_terms join catalog_places on row_id = place_row_id
-      where term = lookup.key
-        and catalog_terms.lat between lookup.south and lookup.north
-        and catalog_terms.lng between lookup.west and lookup.east
-        and catalog_places.source is distinct from lookup.source
-      limit 100
-    ) place
+      select place_row_id from catalog_terms
+      where term = lookup.key and name_key = term
+        and lat between lookup.south and lookup.north and lng between lookup.west and lookup.east
+      limit ${MAX_CANDIDATE_COUNT}
+    ) entry
+    cross join lateral (select * from catalog_places where row_id = place_row_id limit 1) place
+    where place.source is distinct from lookup.source
   `.execute(database);
   return rows;
 }
