@@ -21,7 +21,7 @@ export function PreviewHeader({ source, placeCount, plan }: PreviewHeaderProps) 
     <>
       <View>
         <Text role="heading" variant="title" numberOfLines={3}>
-          {source.lists.length === 0 && placeCount === 1 ? 'Save this place?' : source.title}
+          {source.title}
         </Text>
         <Text color="secondaryText">
           {joinDetails(

@@ -38,6 +38,7 @@ export function PreviewScreen({ job, source }: { job: ImportJob; source: MapSour
   const hasSelection = plan.accepted.length > 0;
   const isAllSelected = candidates.every(({ selected, match }) => selected || !match);
   const placeCount = candidates.filter(({ row }) => !row?.skipReason).length;
+  const isSinglePlace = source.lists.length === 0 && placeCount === 1;
 
   function updateCandidate(previous: Candidate, next: Candidate) {
     setCandidates(candidates.map((candidate) => (candidate === previous ? next : candidate)));
@@ -57,7 +58,7 @@ export function PreviewScreen({ job, source }: { job: ImportJob; source: MapSour
   if (confirmation.isPending) return <SavingScreen progress={confirmation.progress} />;
   return (
     <Screen
-      title="Review"
+      title={isSinglePlace ? 'Save this place?' : 'Review'}
       headerActions={
         placeCount > 1 && (
           <Button
@@ -79,12 +80,15 @@ export function PreviewScreen({ job, source }: { job: ImportJob; source: MapSour
     >
       <GroupedList
         header={
-          <>
-            <PreviewHeader source={source} placeCount={placeCount} plan={plan} />
-            {placeCount > 0 && <DestinationPicker choice={choice} />}
-          </>
+          !isSinglePlace && (
+            <>
+              <PreviewHeader source={source} placeCount={placeCount} plan={plan} />
+              {placeCount > 0 && <DestinationPicker choice={choice} />}
+            </>
+          )
         }
-        groups={groups}
+        footer={isSinglePlace && <DestinationPicker choice={choice} />}
+        groups={isSinglePlace ? [{ items: candidates }] : groups}
         renderItem={(candidate) => (
           <PreviewRow
             candidate={candidate}

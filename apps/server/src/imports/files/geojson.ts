@@ -33,13 +33,6 @@ const featureSchema = z
   })
   .catch({ geometry: null, properties: {} });
 
-const scalarSchema = z.union([z.string().trim(), z.number(), z.boolean()]).transform(String);
-// Mapstr's tags are objects with a name and a colour.
-const tagSchema = z.object({ name: z.string() }).transform(({ name }) => name);
-const propertyTextSchema = z
-  .union([scalarSchema, z.array(scalarSchema.or(tagSchema)).transform((items) => items.join(', '))])
-  .catch('');
-
 /** Parses Restaurant List's export, Takeout's saved places, Mapstr's export or any other GeoJSON. */
 export function parseGeoJson(text: string, title: string): SourceDocument {
   const json = parseJson(text);
@@ -72,6 +65,12 @@ function parseFeature(feature: unknown): SourcePlace {
   return { ...place, coordinates: coordinates ?? place.coordinates };
 }
 
+/** Mapstr's tags are an array of objects, each with a name and a colour. */
 function formatProperty(value: unknown): string {
-  return propertyTextSchema.parse(value);
+  const items: unknown[] = Array.isArray(value) ? value : [value];
+  return items
+    .map((item) => (item instanceof Object && 'name' in item ? item.name : item))
+    .filter((item) => typeof item !== 'object')
+    .join(', ')
+    .trim();
 }

@@ -5,7 +5,12 @@ import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { ImportError } from '../import-error';
 import { getDisplayName } from '../map-lists/source-document';
-import { NO_MAP_FILES_MESSAGE, NOT_UNICODE_MESSAGE, parseFile } from './parse-file';
+import {
+  NO_MAP_FILES_MESSAGE,
+  NOT_UNICODE_MESSAGE,
+  parseFile,
+  TOO_MANY_VALUES_MESSAGE,
+} from './parse-file';
 import { DAMAGED_ZIP_MESSAGE, UNPACKED_TOO_LARGE_MESSAGE } from './zip';
 
 const CSV = 'Title,Note,URL\nCaffè Luna,,';
@@ -45,6 +50,7 @@ test.each([
 
 test.each([
   ['text in an undeclared legacy encoding', Buffer.from(CSV, 'latin1'), NOT_UNICODE_MESSAGE],
+  ['millions of cells', Buffer.from(CSV + ','.repeat(2e6)), TOO_MANY_VALUES_MESSAGE],
   ['an empty file', Buffer.from(''), 'This file is empty'],
   ['an Excel workbook', buildZip({ 'xl/workbook.xml': '<workbook/>' }), NO_MAP_FILES_MESSAGE],
   ['a truncated zip', buildZip({ 'Rome.csv': CSV }).subarray(0, 60), DAMAGED_ZIP_MESSAGE],

@@ -20,6 +20,17 @@ export const NOT_UNICODE_MESSAGE =
   "This file isn't Unicode text. Save a spreadsheet as “CSV UTF-8”, or choose a KML, GeoJSON or Takeout file.";
 export const NO_MAP_FILES_MESSAGE =
   'This file holds no saved places. Save a spreadsheet as “CSV UTF-8”, or choose a KML, GeoJSON or Takeout file.';
+export const TOO_MANY_VALUES_MESSAGE =
+  'This file holds too much data. Split it into smaller files.';
+
+// A parser's time and memory grow with the number of values, and 20 MB can hold 20 million.
+const MAX_VALUE_COUNT = 1_500_000;
+
+const FORMATS = {
+  geojson: { parseDocument: parseGeoJson, separator: /[,[{]/ },
+  kml: { parseDocument: parseKml, separator: /[<=]/ },
+  csv: { parseDocument: parseCsv, separator: /[,;\t|\r\n]/ },
+};
 
 /** Tells the format by content, because a share sheet or a download can change the extension. */
 export async function parseFile({ name, bytes }: ImportFile): Promise<SourceDocument> {
@@ -27,12 +38,18 @@ export async function parseFile({ name, bytes }: ImportFile): Promise<SourceDocu
 }
 
 function parseText(text: string, path: string): SourceDocument {
-  const { name: title, ext: extension } = posix.parse(path);
   if (text.trim() === '') throw new ImportError('This file is empty');
-  if (/json$/i.test(extension) || /^\s*(?:\{\s*["}]|\[\s*[[{"\]])/.test(text))
-    return parseGeoJson(text, title);
-  if (/^\s*<[?!\w]/.test(text)) return parseKml(text, title);
-  return parseCsv(text, title);
+  const { name: title, ext: extension } = posix.parse(path);
+  const { parseDocument, separator } = FORMATS[detectFormat(text, extension)];
+  if (text.split(separator, MAX_VALUE_COUNT + 1).length > MAX_VALUE_COUNT) {
+    throw new ImportError(TOO_MANY_VALUES_MESSAGE);
+  }
+  return parseDocument(text, title);
+}
+
+function detectFormat(text: string, extension: string): keyof typeof FORMATS {
+  if (/json$/i.test(extension) || /^\s*\{\s*"/.test(text)) return 'geojson';
+  return /^\s*<[?!\w]/.test(text) ? 'kml' : 'csv';
 }
 
 function decodeText(bytes: Buffer): string {
