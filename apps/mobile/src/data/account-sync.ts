@@ -27,19 +27,20 @@ export interface AccountSync extends Pick<
 /** Connects the sync engine to this device's storage, network and lifecycle. */
 export function createAccountSync(user: User, api: ApiClient): AccountSync {
   async function sendRequest(body: SyncRequest) {
+    requireSession();
     const response = await api.requestJson({
       method: 'POST',
       path: '/sync',
       body,
       schema: syncResponseSchema,
     });
-    // A late response would write the account back to a device that was wiped.
-    if (!isSignedIn()) throw new Error('The session ended during the sync request');
+    requireSession();
     return response;
   }
 
-  function isSignedIn(): boolean {
-    return storedSessionUser.load()?.id === user.id;
+  // A late request would use the next account's session, and a late response would undo the wipe.
+  function requireSession(): void {
+    if (storedSessionUser.load()?.id !== user.id) throw new Error('The session has ended');
   }
 
   const accountStoreId = getAccountStoreId(user.id);

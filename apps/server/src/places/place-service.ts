@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { EditOf } from '@restaurant-list/core/edit';
-import type { Place } from '@restaurant-list/core/place';
+import { placeSchema, type Place } from '@restaurant-list/core/place';
 import { correctPlace, mergePlaceSave, type PlaceSave } from '@restaurant-list/core/place-merge';
 import { deleteAuthoredEntries, updateAuthoredEntries } from '../lists/authored-entries';
 import type { ScopeTransaction } from '../sync/scope-transaction';
@@ -21,7 +21,8 @@ export async function savePlaces(
     const id = save.details.providerPlaceId;
     mergedById.set(id, mergePlaceSave(mergedById.get(id) ?? storedById.get(id), save));
   }
-  const places = [...mergedById.values()];
+  // One invalid row would fail the response schema of every later sync.
+  const places = placeSchema.array().parse([...mergedById.values()]);
   await writePlaces(
     transaction,
     places.filter((place) => !isDeepStrictEqual(place, storedById.get(place.providerPlaceId))),

@@ -99,13 +99,11 @@ describe('mutations', () => {
           details: buildPlaceDetails(fields),
           tips: [{ text: fields.name, url: null }],
         })),
-      fc
-        .record({ date, rating: fc.constantFrom(3, 1e300), comment: text })
-        .map((fields) => ({
-          type: 'visit.log',
-          timeZone: 'UTC',
-          visit: buildVisit(providerPlaceId, fields),
-        })),
+      fc.record({ date, rating: fc.constantFrom(3, 1e300), comment: text }).map((fields) => ({
+        type: 'visit.log',
+        timeZone: 'UTC',
+        visit: buildVisit(providerPlaceId, fields),
+      })),
     );
 
     for (const batch of fc.sample(fc.array(edits, { minLength: 100, maxLength: 100 }), {
@@ -219,6 +217,12 @@ describe('cursors', () => {
 });
 
 describe('requests', () => {
+  test('a large response is compressed', async () => {
+    await importPlaces(100);
+
+    expect((await postSync(user)).headers.get('content-encoding')).toBe('gzip');
+  });
+
   test("another user's outbox gets a 401 and is not applied", async () => {
     const response = await postSync(user, {
       userId: randomUUID(),
