@@ -6,38 +6,11 @@ import { toSearchResult } from './catalog-place';
 import { getCellsAround } from './cells';
 import { loadGazetteer } from './gazetteer';
 import { findCandidates, hasPlacesInCells } from './search/candidate-queries';
-import {
-  NEARBY_RADIUS_METERS,
-  planBroadScans,
-  planLiteralScans,
-  planTypoScans,
-  type IndexScan,
-} from './search/index-scans';
 import { parseCityQueries, parseQuery, type ParsedQuery } from './search/parsed-query';
 import { rankPlace, sortRankedPlaces, type RankedPlace } from './search/ranking';
-import { TEXT_SCORES } from './search/text-score';
+import { NEARBY_RADIUS_METERS, SEARCH_STAGES } from './search/stages';
 
 const MAX_RESULT_COUNT = 10;
-
-interface SearchStage {
-  planScans: (query: ParsedQuery) => IndexScan[];
-  /** One such match makes the later, costlier stages unnecessary. */
-  isSufficient: (match: RankedPlace) => boolean;
-}
-
-/** Each stage is one round trip to the database. Most searches end after the first. */
-const SEARCH_STAGES: SearchStage[] = [
-  {
-    planScans: planLiteralScans,
-    isSufficient: ({ isNearby, textScore }) => isNearby && textScore > TEXT_SCORES.innerPrefix,
-  },
-  {
-    planScans: planTypoScans,
-    isSufficient: ({ isNearby, textScore }) =>
-      textScore > (isNearby ? TEXT_SCORES.someWords : TEXT_SCORES.distinctiveWords),
-  },
-  { planScans: planBroadScans, isSufficient: () => true },
-];
 
 export function createPlaceSearch({ pool }: Pick<DatabaseConnection, 'pool'>): PlaceSearch {
   return {

@@ -1,10 +1,9 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
-import { getCellsAround, roundDegrees } from '../cells';
+import { isGenericWord } from '@restaurant-list/core/names';
+import { roundDegrees } from '../cells';
 import { toReversedTerm, toTypeTerm, truncateTerm } from '../search-terms';
 import type { ParsedQuery } from './parsed-query';
 import { splitAtTypoWindows, type TypoWindow } from './typos';
-
-export const NEARBY_RADIUS_METERS = 25_000;
 
 const LAST_CODE_POINT = '\u{10ffff}';
 /** A shorter prefix matches thousands of terms in a large city. */
@@ -27,15 +26,19 @@ export interface IndexScan {
   lng?: number;
 }
 
-/** Plans the scans that find correctly spelled names, words of names, and kinds of place. */
-export function planLiteralScans(query: ParsedQuery): IndexScan[] {
-  const { key, words, distinctiveWords, typeLabel, origin, userLocation } = query;
-  const exactScan = { ...getExactRange(key), keyLength: key.length, rowLimit: 10 };
-  const scans: IndexScan[] = [exactScan, { ...getPrefixRange(key), rowLimit: 20 }];
-  if (userLocation && origin !== userLocation) {
-    // A chain's branch nearest to the user, besides those nearest to the centre of the city.
-    scans.push({ ...exactScan, ...toSortOrigin(userLocation), rowLimit: 3 });
-  }
+/** Finds names that equal the query or end with it. */
+export function planExactScan({ key }: Pick<ParsedQuery, 'key'>): IndexScan {
+  return { ...getExactRange(key), keyLength: key.length, rowLimit: 10 };
+}
+
+/** Finds names that contain the query or all of its words, and places of the type that it names. */
+export function planPartialScans({
+  key,
+  words,
+  distinctiveWords,
+  typeLabel,
+}: ParsedQuery): IndexScan[] {
+  const scans: IndexScan[] = [{ ...getPrefixRange(key), rowLimit: 20 }];
   if (words.length > 1) {
     // The longest word is usually the rarest.
     const [longestWord = key, ...otherWords] = sortByLength(distinctiveWords);
@@ -47,38 +50,54 @@ export function planLiteralScans(query: ParsedQuery): IndexScan[] {
     });
   }
   if (typeLabel) scans.push({ ...getExactRange(toTypeTerm(typeLabel)), rowLimit: 10 });
-  return [...toNearbyScans(query, scans), ...toWorldwideScans(query, scans)];
+  return scans;
 }
 
-/** Plans the narrow scans that find a name despite a typo, or followed by a description. */
+/** Finds a misspelt name by the intact text on one side of the typo. */
 export function planTypoScans(query: ParsedQuery): IndexScan[] {
-  const windows = splitAtTypoWindows(query.key);
-  const nearbyScans = windows.map((window) =>
+  return splitAtTypoWindows(query.key).map((window) =>
     isHeadSelective(window) ? planHeadScan(query, window) : planTailScan(query, window),
   );
-  // A worldwide scan is cut short when its range is a common word, so both ends are tried.
-  const worldwideScans = windows.flatMap((window) => [
+}
+
+/** Tries both sides of the typo, because a worldwide scan of a common word is cut short. */
+export function planTwoSidedTypoScans(query: ParsedQuery): IndexScan[] {
+  return splitAtTypoWindows(query.key).flatMap((window) => [
     ...(isHeadSelective(window) ? [planHeadScan(query, window)] : []),
     ...(window.tail.length >= MIN_SELECTIVE_LENGTH ? [planTailScan(query, window)] : []),
   ]);
-  const leadingScans = planLeadingWordScans(query);
-  return [
-    ...toNearbyScans(query, [...nearbyScans, ...leadingScans]),
-    ...toWorldwideScans(query, [...worldwideScans, ...leadingScans]),
-  ];
 }
 
-/** Plans the wide scans that find part of a name with an early typo, or any one of the words. */
-export function planBroadScans(query: ParsedQuery): IndexScan[] {
-  const [initial = ''] = query.key;
-  const earlyTypoScans = splitAtTypoWindows(query.key)
+/** Finds part of a name with a typo in its first letters. These scans read wide ranges. */
+export function planEarlyTypoScans({ key }: ParsedQuery): IndexScan[] {
+  const [initial = ''] = key;
+  return splitAtTypoWindows(key)
     .filter((window) => !isHeadSelective(window))
     .map(({ head, tail }) => ({
       ...getPrefixRange(head || initial),
       patterns: [toContainsPattern(tail)],
       rowLimit: 10,
     }));
-  return toNearbyScans(query, [...earlyTypoScans, ...planSingleWordScans(query)]);
+}
+
+/** Finds "Lilia" for "lilia williamsburg", where the last words describe the place. */
+export function planLeadingWordScans({ words }: ParsedQuery): IndexScan[] {
+  return [words.slice(0, -1), words.slice(0, -2)]
+    .filter((leadingWords) => !leadingWords.every(isGenericWord))
+    .map((leadingWords) => planExactScan({ key: leadingWords.join('') }));
+}
+
+/** Finds names that have only one of the query's words. */
+export function planSingleWordScans({ distinctiveWords }: ParsedQuery): IndexScan[] {
+  if (distinctiveWords.length < 2) return [];
+  return sortByLength(distinctiveWords)
+    .slice(0, MAX_SCANNED_WORD_COUNT)
+    .filter((word) => word.length >= MIN_SELECTIVE_LENGTH)
+    .map((word) => ({ ...getPrefixRange(word), rowLimit: 6 }));
+}
+
+export function toSortOrigin({ lat, lng }: Coordinates): Coordinates {
+  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }
 
 function isHeadSelective({ head, tail }: TypoWindow): boolean {
@@ -93,38 +112,6 @@ function planHeadScan({ key }: ParsedQuery, { head, tail }: TypoWindow): IndexSc
 function planTailScan({ key }: ParsedQuery, { head, tail }: TypoWindow): IndexScan {
   const range = getPrefixRange(toReversedTerm(tail));
   return { ...range, patterns: [`${head}%`], keyLength: key.length, rowLimit: 8 };
-}
-
-/** Finds "Lilia" for "lilia williamsburg", where the last words describe the place. */
-function planLeadingWordScans({ words }: ParsedQuery): IndexScan[] {
-  return [words.slice(0, -1), words.slice(0, -2)]
-    .map((leadingWords) => leadingWords.join(''))
-    .filter(Boolean)
-    .map((key) => ({ ...getExactRange(key), keyLength: key.length, rowLimit: 10 }));
-}
-
-function planSingleWordScans({ distinctiveWords }: ParsedQuery): IndexScan[] {
-  if (distinctiveWords.length < 2) return [];
-  return sortByLength(distinctiveWords)
-    .slice(0, MAX_SCANNED_WORD_COUNT)
-    .filter((word) => word.length > 2)
-    .map((word) => ({ ...getPrefixRange(word), rowLimit: 6 }));
-}
-
-function toNearbyScans({ origin }: ParsedQuery, scans: IndexScan[]): IndexScan[] {
-  if (!origin) return [];
-  const cells = getCellsAround(origin, NEARBY_RADIUS_METERS);
-  return scans.map((scan) => ({ cells, ...toSortOrigin(origin), ...scan }));
-}
-
-function toWorldwideScans({ origin, isCityQuery }: ParsedQuery, scans: IndexScan[]): IndexScan[] {
-  if (isCityQuery) return [];
-  if (!origin) return scans;
-  return scans.map((scan) => ({ ...scan, ...toSortOrigin(origin), rowLimit: 5 }));
-}
-
-function toSortOrigin({ lat, lng }: Coordinates): Coordinates {
-  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }
 
 function getExactRange(term: string) {
