@@ -22,7 +22,7 @@ export function PremiumBenefits() {
   return (
     <View style={styles.container}>
       <Text role="heading" variant="largeTitle">
-        Keep every tip
+        Go unlimited
       </Text>
       {BENEFITS.map(({ glyph, title, detail }) => (
         <View key={title} style={styles.benefit}>

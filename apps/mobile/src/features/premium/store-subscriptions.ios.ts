@@ -93,6 +93,10 @@ function toStoreTransaction(purchase: StoreKit.Purchase): StoreTransaction {
   if (!purchase.purchaseToken) throw new Error(`Transaction ${purchase.id} has no purchaseToken`);
   return {
     signedTransaction: purchase.purchaseToken,
-    finishTransaction: () => StoreKit.finishTransaction({ purchase, isConsumable: false }),
+    // A failure is harmless: the transaction is either finished already or delivered again.
+    finishTransaction: () =>
+      StoreKit.finishTransaction({ purchase, isConsumable: false }).catch((error) =>
+        console.warn('Finishing a StoreKit transaction failed', error),
+      ),
   };
 }

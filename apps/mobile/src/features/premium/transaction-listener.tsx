@@ -1,9 +1,7 @@
-import { ApiError } from '@restaurant-list/core/api-error';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { NetworkError } from '../../data/api-client';
 import { useServices } from '../../data/app-provider';
-import { useRecordTransaction } from './use-record-transaction';
+import { isRefusal, useRecordTransaction } from './use-record-transaction';
 
 // With TanStack Query's backoff this is about eight minutes. After that, the next launch retries.
 const MAX_RETRY_COUNT = 20;
@@ -14,7 +12,7 @@ export function TransactionListener() {
   const { mutate: recordTransaction } = useMutation({
     mutationFn: useRecordTransaction(),
     networkMode: 'online',
-    retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+    retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && !isRefusal(error),
   });
 
   useEffect(
@@ -22,8 +20,4 @@ export function TransactionListener() {
     [subscriptions, recordTransaction],
   );
   return null;
-}
-
-function isTransientError(error: Error): boolean {
-  return error instanceof NetworkError || (error instanceof ApiError && error.statusCode >= 500);
 }

@@ -1,8 +1,14 @@
-import { ApiError } from '@restaurant-list/core/api-error';
 import { useMutation } from '@tanstack/react-query';
 import { useUser } from '../../data/collection-hooks';
 import type { Offer, Subscriptions } from '../../data/subscriptions';
-import { useRecordTransaction } from './use-record-transaction';
+import { isRefusal, useRecordTransaction } from './use-record-transaction';
+
+const NOTICES = {
+  failed: "The purchase didn't go through. Try again.",
+  pending: 'Waiting for approval. Premium starts as soon as the purchase is approved.',
+  unconfirmed: "We couldn't confirm your purchase yet. Retrying won't charge you again.",
+  expired: 'That subscription has ended. Subscribe again to get Premium.',
+};
 
 interface Purchase {
   isBusy: boolean;
@@ -24,24 +30,20 @@ export function usePurchase(subscriptions: Subscriptions): Purchase {
     },
   });
 
+  const isUnconfirmed = recording.isError && !isRefusal(recording.error);
+
   function getNotice(): string | undefined {
-    if (payment.isError) return "The purchase didn't go through. Try again.";
-    if (payment.data?.status === 'pending') {
-      return 'Waiting for approval. Premium starts as soon as the purchase is approved.';
-    }
-    if (recording.error instanceof ApiError && recording.error.statusCode < 500)
-      return recording.error.message;
-    if (recording.isError)
-      return "We couldn't confirm your purchase yet. Retrying won't charge you again.";
-    if (recording.data === 'free')
-      return 'That subscription has ended. Subscribe again to get Premium.';
-    return undefined;
+    if (payment.isError) return NOTICES.failed;
+    if (payment.data?.status === 'pending') return NOTICES.pending;
+    if (isUnconfirmed) return NOTICES.unconfirmed;
+    if (recording.data === 'free') return NOTICES.expired;
+    return recording.error?.message;
   }
 
   return {
     isBusy: payment.isPending || recording.isPending,
     notice: getNotice(),
     buyOffer: payment.mutate,
-    retryRecording: recording.isError ? () => recording.mutate(recording.variables) : undefined,
+    retryRecording: isUnconfirmed ? () => recording.mutate(recording.variables) : undefined,
   };
 }
