@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@restaurant-list/core/user';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, renderRouter } from 'expo-router/testing-library';
 import { AppProvider } from '../src/data/app-provider';
 import type { Services } from '../src/data/services';
 import { storedSessionUser } from '../src/data/session';
@@ -57,8 +57,11 @@ export async function renderApp({
     requestAppleCredential,
     ...services,
   };
-  return renderRouter('./src/app', {
+  const result = renderRouter('./src/app', {
     initialUrl: path,
     wrapper: ({ children }) => <AppProvider services={allServices}>{children}</AppProvider>,
   });
+  // The router resolves the initial URL in a microtask.
+  await act(async () => {});
+  return result;
 }
