@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
+import { ACTIVITY_PAGE_SIZE } from '../apps/server/src/sharing/activity/activity-page';
 import { seedCatalog } from '../apps/server/test/seed-catalog';
 import { addFollower, addPlacesToList, createLinkToken } from '../apps/server/test/share-list';
-import { downloadCollection, seedList, seedPlaces } from '../apps/server/test/submit-edits';
+import {
+  downloadCollection,
+  seedList,
+  seedPlaces,
+  submitEdits,
+} from '../apps/server/test/submit-edits';
 import { generateEmail, type TestUser } from '../apps/server/test/test-server';
 import { expect } from './support/fixtures';
 import { copyLink, submitDisplayName, test } from './support/sharing';
@@ -71,6 +77,7 @@ for (const { transport, isSocketBlocked } of [
     await expect(activityTab).toContainText('1');
     await activityTab.click();
     await expect(activityTab).toHaveText('Activity');
+    await expect(friendPage.getByRole('img', { name: 'New' })).toBeVisible();
     await friendPage
       .getByRole('button', { name: /Osteria Lanterna Ada added to .+ Italy/ })
       .click();
@@ -149,4 +156,25 @@ test('a follower who reconnects sees what was added meanwhile', async ({ page, u
   await page.context().setOffline(false);
 
   await expect(page.getByText('Luna, Mare and 1 more')).toBeVisible();
+});
+
+test('scrolling Activity loads older items', async ({ page, user, server }) => {
+  await server.grantPremium(user.id);
+  const listId = await seedList(user, { isCollaborative: true });
+  await addPlacesToList(user, listId, ['Oldest']);
+  const newerPlaces = await seedPlaces(user, Array(ACTIVITY_PAGE_SIZE).fill({ name: 'Newer' }));
+  for (const { providerPlaceId } of newerPlaces) {
+    await submitEdits(user, {
+      type: 'list.addEntries',
+      listId,
+      providerPlaceIds: [providerPlaceId],
+    });
+  }
+  await page.goto('/updates');
+  await page.getByText('Newer').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await page.getByText('Oldest').isVisible()).toBe(true);
+  }).toPass();
 });

@@ -7,7 +7,13 @@ import { Text } from '../../ui/text';
 import { createStylesHook, radii, spacing } from '../../ui/theme';
 import { formatAddition, formatAge, formatPlaceNames } from './activity-text';
 
-export function ActivityRow({ item, nowMs }: { item: ActivityItem; nowMs: number }) {
+interface ActivityRowProps {
+  item: ActivityItem;
+  isNew: boolean;
+  nowMs: number;
+}
+
+export function ActivityRow({ item, isNew, nowMs }: ActivityRowProps) {
   const styles = useStyles();
   return (
     <Pressable
@@ -24,7 +30,7 @@ export function ActivityRow({ item, nowMs }: { item: ActivityItem; nowMs: number
           {joinDetails(formatAddition(item), formatAge(nowMs - Date.parse(item.addedAt)))}
         </Text>
       </View>
-      {item.isUnread && <View role="img" aria-label="New" style={styles.unreadDot} />}
+      {isNew && <View role="img" aria-label="New" style={styles.unreadDot} />}
     </Pressable>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -13,6 +12,7 @@ import { GroupedItem } from '../../ui/grouped-item';
 import { Spinner } from '../../ui/spinner';
 import { TabScreen } from '../../ui/tab-screen';
 import { commonStyles, spacing } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 import { QueryStatus } from '../sharing/query-status';
 import { getActivityQueryOptions } from './activity-query';
 import { ActivityRow } from './activity-row';
@@ -32,7 +32,7 @@ function ActivityFeed() {
   const items = query.data?.pages.flatMap((page) => page.items);
   const isOnline = useIsOnline();
   const nowMs = useNowMs();
-  useMarkActivitySeen(items?.[0]?.addedAt);
+  const newlySeenIds = useMarkActivitySeen(items ?? []);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -63,18 +63,19 @@ function ActivityFeed() {
           />
         </View>
       )}
-      <FlashList
+      <VirtualList
         data={items}
-        extraData={nowMs}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
           <GroupedItem isFirst={index === 0} isLast={index === items.length - 1}>
-            <ActivityRow item={item} nowMs={nowMs} />
+            <ActivityRow
+              item={item}
+              isNew={item.isUnread || newlySeenIds.includes(item.id)}
+              nowMs={nowMs}
+            />
           </GroupedItem>
         )}
         contentContainerStyle={styles.content}
-        // By default, FlashList inserts a new first item above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
         onEndReached={loadNextPage}
       />

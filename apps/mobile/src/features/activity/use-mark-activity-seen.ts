@@ -1,28 +1,30 @@
+import type { ActivityItem } from '@restaurant-list/core/activity';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useApi } from '../../data/app-provider';
-import { getActivityQueryOptions, refetchActivity } from './activity-query';
+import { refetchActivity } from './activity-query';
 import { useUnreadActivityCount } from './use-unread-activity-count';
 
 /**
- * Marks the items up to `newestAddedAt` as seen while the screen has focus. The badge clears at
- * once; the rows keep their unread dots until the next refetch, at the latest on blur.
+ * Marks `items` as seen while the screen has focus, which clears the badge. Returns the ids of
+ * those that were unread, so that their rows stay highlighted until the screen loses focus.
  */
-export function useMarkActivitySeen(newestAddedAt: string | undefined): void {
+export function useMarkActivitySeen(items: ActivityItem[]): string[] {
   const api = useApi();
   const queryClient = useQueryClient();
+  const [newlySeenIds, setNewlySeenIds] = useState<string[]>([]);
   const hasUnreadItems = useUnreadActivityCount() > 0;
+  const newestAddedAt = items[0]?.addedAt;
 
   const { mutate: markSeen } = useMutation({
     mutationFn: (until: string) =>
       api.requestText({ method: 'POST', path: '/activity/seen', body: { until } }),
-    onSuccess: () =>
-      queryClient.setQueryData(
-        getActivityQueryOptions(api).queryKey,
-        (data) =>
-          data && { ...data, pages: data.pages.map((page) => ({ ...page, unreadCount: 0 })) },
-      ),
+    onMutate() {
+      const unreadIds = items.filter((item) => item.isUnread).map((item) => item.id);
+      setNewlySeenIds((ids) => [...ids, ...unreadIds]);
+    },
+    onSuccess: () => refetchActivity(queryClient),
   });
 
   useFocusEffect(
@@ -32,7 +34,8 @@ export function useMarkActivitySeen(newestAddedAt: string | undefined): void {
   );
   useFocusEffect(
     useCallback(() => {
-      return () => void refetchActivity(queryClient);
-    }, [queryClient]),
+      return () => setNewlySeenIds([]);
+    }, []),
   );
+  return newlySeenIds;
 }
