@@ -1,7 +1,7 @@
 import { splitNameWords } from '@restaurant-list/core/names';
 import { distance } from 'fastest-levenshtein';
 import type { Span } from './tokens';
-import { createWordSet } from './vocabulary';
+import { createWordSet } from './word-classes';
 
 const TYPES_AFTER_NAME =
   'street|st|avenue|ave|av|road|rd|boulevard|blvd|lane|ln|drive|dr|place|pl|plaza|square|sq|' +
@@ -26,9 +26,8 @@ const ADDRESS_PATTERN = new RegExp(
   'giu',
 );
 
-const IGNORED_WORDS = createWordSet(
-  `${TYPES_AFTER_NAME} ${TYPES_BEFORE_NAME} north south east west n s e w saint de du des del la the of`,
-);
+const STREET_TYPES = createWordSet(`${TYPES_AFTER_NAME} ${TYPES_BEFORE_NAME}`);
+const MINOR_WORDS = createWordSet('north south east west n s e w saint de du des del la the of');
 const STREET_SUFFIX = new RegExp(`(?<=..)(${TYPE_SUFFIXES})$|(?<=\\d)(st|nd|rd|th)$`);
 const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
 const HOUSE_NUMBER = /(?<![\p{L}\d])(\d{1,5})(?:[-–] ?(\d{1,3}))?[a-z]?(?![\p{L}\d])/iu;
@@ -58,11 +57,18 @@ export function parseRecordAddress(address: string): StreetAddress {
 
 function parseAddress(address: string): StreetAddress {
   const [, number, secondPart = ''] = HOUSE_NUMBER.exec(address) ?? [];
-  const streetWords = splitNameWords(address.replace(HOUSE_NUMBER, ' '))
-    .filter((word) => !IGNORED_WORDS.has(word))
+  const words = splitNameWords(address.replace(HOUSE_NUMBER, ' ')).filter(
+    (word) => !STREET_TYPES.has(word),
+  );
+  const majorWords = words.filter((word) => !MINOR_WORDS.has(word));
+  const streetWords = (majorWords.length > 0 ? majorWords : words)
     .map((word) => word.replace(STREET_SUFFIX, ''))
     .map((word) => (ORDINALS.includes(word) ? String(ORDINALS.indexOf(word) + 1) : word));
-  return { houseNumbers: number ? [Number(number), Number(number + secondPart)] : [], streetWords };
+  const readings = Number(secondPart) > Number(number) ? [number, secondPart] : [];
+  return {
+    houseNumbers: number ? [number + secondPart, ...readings].map(Number) : [],
+    streetWords,
+  };
 }
 
 export function compareAddresses(first: StreetAddress, second: StreetAddress): AddressAgreement {

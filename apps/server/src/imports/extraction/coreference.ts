@@ -1,8 +1,9 @@
 import type { StreetAddress } from './addresses';
 import { isStronglyCued, type Mention } from './mentions';
-import { classifyFragment } from './name-comparison';
+
 import type { ParsedText } from './parsed-text';
 import { getStems } from './stems';
+import { classifyParts } from './word-classes';
 
 const MIN_CONTAINED_STEM_LENGTH = 5;
 /** Between a name and its handle: "Lilia (@lilianewyork)". */
@@ -20,7 +21,7 @@ export function findCoreferences(mentions: Mention[], parsed: ParsedText): Coref
     .map((mention) => ({
       mention,
       stems: getStems(mention, parsed).filter(
-        (stem) => classifyFragment(stem, parsed.isLocality) === 'distinctive',
+        (stem) => classifyParts([...stem], parsed.classify) === 'distinctive',
       ),
     }));
 
@@ -47,9 +48,11 @@ export function findCoreferences(mentions: Mention[], parsed: ParsedText): Coref
 export function assignAddresses(
   mentions: Mention[],
   coreferences: Coreferences,
-  { addresses }: ParsedText,
+  { addresses, localities }: ParsedText,
 ): Map<Mention, StreetAddress[]> {
-  const venues = mentions.filter(isStronglyCued);
+  const venues = mentions.filter(
+    (mention) => isStronglyCued(mention) && !localities.some(({ key }) => key === mention.key),
+  );
   const addressesByMention = new Map<Mention, StreetAddress[]>();
   for (const address of addresses) {
     const owner = venues.findLast(({ end }) => end <= address.start);

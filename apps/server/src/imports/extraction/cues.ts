@@ -1,51 +1,57 @@
 import { isProperName, type Phrase } from './phrases';
-import { startsSentence, type Token } from './tokens';
-import { createWordSet } from './vocabulary';
+import { isCapitalised, startsSentence, type Token } from './tokens';
+import { isDictionaryWord } from './word-frequency';
+import { createWordSet } from './word-classes';
 
 const PIN = /[📍📌🗺][^\n]*$|\n\s*[📍📌][\s:]*$/u;
 const VENUE_LABELS = createWordSet('location where restaurant spot place name lieu lugar ort 店名');
+const VENUE_WORDS = createWordSet(`
+  restaurant restaurante ristorante cafe bar bakery patisserie bistro brasserie trattoria osteria
+  pizzeria taqueria tavern diner deli kitchen grill steakhouse
+`);
 const VENUE_LEADS = createWordSet(`
   at from try tried tries trying visit visited visiting called recommend book booked into
-  chez au bei im beim al da
+  chez au testé bei im beim al da recomiendo
 `);
 const VENUE_LEAD_PAIRS =
-  /\b(go|going|went|been|head|headed|walked|trip|welcome|back|come|came) to$|\bcheck(ed|ing)? out$|\b(stop|stopped|swing) by$/;
+  /\b(go|going|went|been|head|headed|walk|walked|over|trip|welcome|back|come|came) to$|\b(fui|fuimos|vamos|ir) a$|\bcheck(ed|ing)? out$|\b(stop|stopped|swing) by$/;
 const VENUE_PREDICATES = createWordSet('is has serves offers opened opens does makes est ist es');
 const CREDIT_LEADS = createWordSet(`
-  follow credit credits cr cc via repost photo video pc chef chefs owner friend with w ft feat dj
-  avec con mit
+  follow credit credits cr cc via repost photo video pc chef chefs owner friend ft feat dj
 `);
+const COMPANION_LEADS = createWordSet('with w by avec con mit');
+const PERSONAL_HANDLE = /foodie|blog|photo|travel|(eats|bites)\D{0,3}\d+$/;
 const CREDIT_EMOJI = /[📸📷🎥📹🎬][^\n]*$/u;
 const ASIDE_WORDS = createWordSet(`
   sister sibling behind former formerly previously replaced alum unlike than inspired reminds
   owners founders creators
 `);
-const LOCALITY_LEADS = createWordSet('in near around à en');
+const LOCALITY_LEADS = createWordSet('in inside near around en');
 
 /** The signs in the surrounding text that a phrase names a restaurant, or something else. */
 const CUE_TESTS = {
   handle: ({ first }) => first.kind === 'handle',
   hashtag: ({ first }) => first.kind === 'hashtag',
   properName: (phrase) => phrase.first.kind === 'word' && isProperName(phrase),
+  multipleWords: ({ tokens }) => tokens.filter(isCapitalised).length > 1,
+  venueWord: (phrase) =>
+    phrase.tokens.length > 1 &&
+    isProperName(phrase) &&
+    phrase.tokens.some(({ key }) => VENUE_WORDS.has(key)),
   caseless: ({ tokens }) => tokens.every(({ text }) => /^\p{Lo}/u.test(text)),
   pin: hasPin,
   heading: (phrase) => /\n# $/.test(getLineHead(phrase).separator) && endsPhrase(phrase),
-  listItem: (phrase) => phrase.first.kind !== 'hashtag' && startsItem(phrase) && endsName(phrase),
+  listItem: (phrase) => phrase.first.kind === 'word' && startsItem(phrase) && endsName(phrase),
   quoted: ({ first, following }) =>
     /[「『【«]\s?$/.test(first.separator) && /^\s?[」』】»]/.test(following[0]?.separator ?? '»'),
-  venueLead: (phrase) => {
-    const words = getLeadingWords(phrase);
-    return (
-      VENUE_LEADS.has(words.at(-1) ?? '') ||
-      VENUE_LEAD_PAIRS.test(words.join(' ')) ||
-      /@ $/.test(phrase.first.separator)
-    );
-  },
+  venueLead: hasVenueLead,
   venuePredicate: ({ following: [next] }) =>
     next?.separator === ' ' && VENUE_PREDICATES.has(next.key),
-  credit: (phrase) =>
-    CREDIT_LEADS.has(getLeadingWords(phrase).at(-1) ?? '') ||
-    CREDIT_EMOJI.test(phrase.first.separator),
+  credit: (phrase) => hasLead(phrase, CREDIT_LEADS) || CREDIT_EMOJI.test(phrase.first.separator),
+  companion: (phrase) => hasLead(phrase, COMPANION_LEADS) && !hasVenueLead(phrase),
+  personalHandle: ({ first, key }) => first.kind === 'handle' && PERSONAL_HANDLE.test(key),
+  tagRun: isInTagRun,
+  sentenceCase: isSentenceCase,
   aside: (phrase) => getLeadingWords(phrase).some((word) => ASIDE_WORDS.has(word)),
   localityLead: hasLocalityLead,
 } satisfies Record<string, (phrase: Phrase) => boolean>;
@@ -63,17 +69,47 @@ export function hasPin({ first, preceding }: Phrase): boolean {
 }
 
 export function hasLocalityLead(phrase: Phrase): boolean {
-  return LOCALITY_LEADS.has(getLeadingWords(phrase).at(-1) ?? '');
+  // Folding would turn the French "à" into the English article.
+  return phrase.preceding.at(-1)?.text === 'à' || hasLead(phrase, LOCALITY_LEADS);
 }
 
-/** The keys of the words before `phrase` in its sentence, without "the". */
+function hasVenueLead(phrase: Phrase): boolean {
+  return (
+    hasLead(phrase, VENUE_LEADS) ||
+    VENUE_LEAD_PAIRS.test(getLeadingWords(phrase).join(' ')) ||
+    phrase.first.separator.endsWith('@ ')
+  );
+}
+
+function hasLead(phrase: Phrase, leads: Set<string>): boolean {
+  return leads.has(getLeadingWords(phrase).at(-1) ?? '');
+}
+
+/** Several handles in a row are accounts that are tagged for reach. */
+function isInTagRun({ first, preceding, following }: Phrase): boolean {
+  const isSpacedHandle = (token?: Token) => token?.kind === 'handle' && token.separator === ' ';
+  return (
+    first.kind === 'handle' &&
+    [preceding.at(-1), following[0]].some(isSpacedHandle) &&
+    [...preceding.slice(-2), first, ...following].filter(isSpacedHandle).length >= 3
+  );
+}
+
+/** True for an ordinary word whose capital only starts a sentence or a label: "Recipe: …". */
+function isSentenceCase({ first, tokens, key, following: [next] }: Phrase): boolean {
+  const isContinued = next !== undefined && /^[ ,!]\S?$|^:/.test(next.separator);
+  const isTitleCaseWord = tokens.length === 1 && first.kind === 'word' && first.casing === 'title';
+  return isContinued && isTitleCaseWord && startsSentence(first) && isDictionaryWord(key);
+}
+
+/** The keys of the words before `phrase` in its sentence, without articles. */
 function getLeadingWords({ first, preceding }: Phrase): string[] {
   const tokens = [...preceding, first];
   const sentenceStart = tokens.findLastIndex(({ separator }) => /[\n.!?]/.test(separator));
   return tokens
     .slice(Math.max(0, sentenceStart), -1)
     .map(({ key }) => key)
-    .filter((key) => key !== 'the');
+    .filter((key) => key !== 'the' && key !== 'la');
 }
 
 /** The number of a list item such as "3. Lilia", or else the first token of `phrase`. */
@@ -86,7 +122,7 @@ function getLineHead({ first, preceding }: Phrase): Token {
 function startsItem(phrase: Phrase): boolean {
   const { first } = phrase;
   const followsMarker = /[\n:•|\u20E3]| [–—-] $/.test(first.separator);
-  const followsEmoji = startsSentence(first) && !/[.!?]/.test(first.separator);
+  const followsEmoji = startsSentence(first) && !/[.!?(]/.test(first.separator);
   return followsMarker || followsEmoji || getLineHead(phrase) !== first;
 }
 
@@ -94,9 +130,10 @@ function endsPhrase({ following: [next] }: Phrase): boolean {
   return next?.startsPhrase ?? true;
 }
 
-/** True if at most a short remark follows `phrase`, as in "Wonton King byob". */
+/** True if at most one word follows `phrase`, as in "Wonton King byob". */
 function endsName(phrase: Phrase): boolean {
   const { following, boundaries } = phrase;
-  const isNearEnd = following.length < 3 || following.some(({ startsPhrase }) => startsPhrase);
+  const isNearEnd =
+    following.length < 2 || following.slice(1, 2).some(({ separator }) => separator.includes('\n'));
   return endsPhrase(phrase) || (boundaries[1] === 'hard' && isNearEnd);
 }

@@ -1,22 +1,22 @@
 import type { Candidate } from '@restaurant-list/core/candidate';
 import type { Coordinates } from '@restaurant-list/core/geo';
+import type { PlaceSearch } from '@restaurant-list/core/place-search';
 import pTimeout from 'p-timeout';
-import { toCatalogDetails, type CatalogPlace } from '../../catalog/catalog-place';
+import type { CatalogPlace } from '../../catalog/catalog-place';
 import { loadGazetteer } from '../../catalog/gazetteer';
 import type { Context } from '../../services';
 import type { SourceText } from '../source-text';
-import { getExcerpt } from './excerpt';
+import { toCandidate } from './candidates';
+import { inferRegions } from './inferred-regions';
 import { findMentions, type Mention } from './mentions';
 import { parseText, type ParsedText } from './parsed-text';
 import { createReadings } from './readings';
-import { findRegion } from './regions';
 import { getSearchCenters, retrievePlaces } from './retrieval';
 import { scoreSalience } from './salience';
 import { selectReadings, type Selection } from './selection';
 
 export const SEARCH_TIMEOUT_MS = 8000;
 const MAX_SEARCH_COUNT = 6;
-const MAX_ALTERNATIVE_COUNT = 10;
 
 /** Finds the restaurants that `source` names. `near` is the user's location. */
 export async function extractCandidates(
@@ -26,53 +26,53 @@ export async function extractCandidates(
 ): Promise<Candidate[]> {
   const parsed = parseText(source, await loadGazetteer(), near);
   const mentions = findMentions(parsed, source.authorHandle);
-  const selectRestaurants = (places: Map<Mention, CatalogPlace[]>) =>
-    selectReadings(scoreSalience(createReadings(places, parsed), parsed));
 
-  const placesByMention = await limitDuration(retrievePlaces(database, mentions, parsed));
+  const placesByMention = await applyTimeout(retrievePlaces(database, mentions, parsed));
   if (!placesByMention) {
-    const selections = selectRestaurants(new Map(mentions.map((mention) => [mention, []])));
+    const selections = selectRestaurants(new Map(mentions.map((mention) => [mention, []])), parsed);
     return selections.map((selection) => toCandidate(selection, parsed, true));
   }
 
   // Place search costs more than a lookup by key, but it also finds a misspelt name.
-  const unmatched = selectRestaurants(placesByMention).filter(({ match }) => !match);
+  const selections = selectRestaurants(placesByMention, parsed);
+  const unmatched = selections
+    .filter(({ match, mention }) => !match && !mention.cues.includes('handle'))
+    .slice(0, MAX_SEARCH_COUNT);
   const timedOutMentions = new Set<Mention>();
   await Promise.all(
-    unmatched.slice(0, MAX_SEARCH_COUNT).map(async ({ mention }) => {
-      const [center] = getSearchCenters(mention, parsed);
-      const response = await limitDuration(placeSearch.search(mention.text, center));
-      if (!response) timedOutMentions.add(mention);
-      for (const result of response?.results ?? []) {
-        placesByMention.get(mention)?.push({ ...result, altNames: [], city: '', instagram: '' });
-      }
+    unmatched.map(async ({ mention }) => {
+      const places = await applyTimeout(searchPlaces(placeSearch, mention, parsed));
+      if (places) placesByMention.get(mention)?.push(...places);
+      else timedOutMentions.add(mention);
     }),
   );
-  return selectRestaurants(placesByMention).map((selection) =>
+
+  const finalSelections =
+    unmatched.length > 0 ? selectRestaurants(placesByMention, parsed) : selections;
+  return finalSelections.map((selection) =>
     toCandidate(selection, parsed, timedOutMentions.has(selection.mention)),
   );
 }
 
-/** Resolves to undefined after SEARCH_TIMEOUT_MS. */
-function limitDuration<T>(search: Promise<T>): Promise<T | undefined> {
-  return pTimeout(search, { milliseconds: SEARCH_TIMEOUT_MS, message: false });
+function selectRestaurants(
+  placesByMention: Map<Mention, CatalogPlace[]>,
+  parsed: ParsedText,
+): Selection[] {
+  const regions = inferRegions(placesByMention, parsed);
+  const readings = createReadings(placesByMention, { ...parsed, regions });
+  return selectReadings(scoreSalience(readings, parsed));
 }
 
-function toCandidate(selection: Selection, parsed: ParsedText, hasTimedOut: boolean): Candidate {
-  const { mention, match, matches, isTicked } = selection;
-  const locality =
-    mention.locality ??
-    parsed.localities.find(({ city }) => findRegion(parsed.regions.slice(0, 1), city));
-  return {
-    rawName: mention.text,
-    cityHint: locality?.city.name ?? null,
-    match: match ? toCatalogDetails(match.place) : null,
-    selected: isTicked,
-    alternatives: matches
-      .filter((other) => other !== match)
-      .slice(0, MAX_ALTERNATIVE_COUNT)
-      .map(({ place }) => toCatalogDetails(place)),
-    excerpt: mention.taggedPlace?.excerpt ?? getExcerpt(parsed.text, mention),
-    hasTimedOut,
-  };
+async function searchPlaces(
+  placeSearch: PlaceSearch,
+  mention: Mention,
+  parsed: ParsedText,
+): Promise<CatalogPlace[]> {
+  const { results } = await placeSearch.search(mention.text, getSearchCenters(mention, parsed)[0]);
+  return results.map((result) => ({ ...result, altNames: [], city: '', instagram: '' }));
+}
+
+/** Resolves to undefined after SEARCH_TIMEOUT_MS. */
+function applyTimeout<T>(search: Promise<T>): Promise<T | undefined> {
+  return pTimeout(search, { milliseconds: SEARCH_TIMEOUT_MS, message: false });
 }

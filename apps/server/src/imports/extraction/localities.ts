@@ -1,26 +1,30 @@
 import { getDistanceMeters, type Coordinates } from '@restaurant-list/core/geo';
-import { toNameKey } from '@restaurant-list/core/names';
 import type { City, Gazetteer } from '../../catalog/gazetteer';
+import { findCitiesByKey, findCityAffix, isMajorCity } from './city-names';
 import { hasLocalityLead, hasPin } from './cues';
-import { isProperName, type Phrase } from './phrases';
+import { isProperName, MAX_LOCALITY_TOKEN_COUNT, type Phrase } from './phrases';
 import { REGION_RADIUS_METERS } from './regions';
 import type { Span } from './tokens';
-import { classifyWord, isCommonWord, isFunctionWord } from './vocabulary';
+import { classifyWord } from './word-classes';
+import { isDictionaryWord, isFunctionWord } from './word-frequency';
 
-/** A city of this size is recognised anywhere. A smaller one needs a cue or a larger neighbour. */
-const MAJOR_CITY_POPULATION = 400_000;
-const MAX_TOKEN_COUNT = 4;
 const MAX_LOCALITY_COUNT = 300;
+/** A smaller town far from everything else in the text is more likely a word or a district. */
+const MIN_DISTANT_TOWN_POPULATION = 80_000;
 
 /** A city or district that the text names. */
 export interface Locality extends Span {
   key: string;
   city: City;
-  /** 'stated' is given as a location ("in Paris"), 'passing' is not ("Paris vibes"). */
+  /** 'stated' is given as a location ("in Paris"), and 'passing' is not ("Paris vibes"). */
   usage: 'stated' | 'passing' | 'tag';
 }
 
-type AmbiguousLocality = Omit<Locality, 'city'> & { cities: City[] };
+interface AmbiguousLocality extends Omit<Locality, 'city'> {
+  cities: City[];
+  /** True for "Hoboken, NJ". */
+  hasStateCode?: boolean;
+}
 
 export function findLocalities(
   phrases: Phrase[],
@@ -28,107 +32,77 @@ export function findLocalities(
   near: Coordinates | undefined,
 ): Locality[] {
   const localities = removeNested(
-    phrases.flatMap((phrase) =>
-      phrase.first.kind === 'word' ? readPhrase(phrase, gazetteer) : readTag(phrase, gazetteer),
-    ),
+    phrases.flatMap((phrase) => readTag(phrase, gazetteer) ?? readWords(phrase, gazetteer) ?? []),
   ).slice(0, MAX_LOCALITY_COUNT);
+  const majorCities = [
+    ...new Set(localities.flatMap(({ cities }) => cities.find(isMajorCity) ?? [])),
+  ];
 
-  return localities.flatMap(({ cities, ...locality }) => {
-    // "Chelsea" is the one beside another city in the text, or else the one beside the user.
-    const anchors = localities
-      .filter(({ key }) => key !== locality.key)
-      .flatMap((other) => other.cities.slice(0, 1).filter(isMajorCity));
+  return localities.flatMap((locality) => {
+    const { key, start, end, usage, cities } = locality;
+    // "Chelsea" is the one beside a city in the text, or else the one beside the user.
     const city =
       cities.find(isMajorCity) ??
-      findNeighbour(cities, anchors) ??
+      findNeighbour(cities, majorCities) ??
       findNeighbour(cities, near ? [near] : []) ??
-      (locality.usage === 'stated' ? cities[0] : undefined);
-    return city ? [{ ...locality, city }] : [];
+      findDistantTown(locality);
+    return city ? [{ key, start, end, usage, city }] : [];
   });
 }
 
-function readPhrase(phrase: Phrase, gazetteer: Gazetteer): AmbiguousLocality[] {
-  const { key, start, end, first, tokens, boundaries, following } = phrase;
-  if (tokens.length > MAX_TOKEN_COUNT || !isPlausibleName(phrase)) return [];
-  const cities = findCities(key, gazetteer);
-  if (cities.length === 0) return [];
-
-  const endsClause = following[0]?.casing !== 'lower';
-  const isAppended = /[,(|–—-] ?$/.test(first.separator) && !first.separator.includes('\n');
-  const isStated =
-    hasLocalityLead(phrase) ||
-    (endsClause && (isAppended || (hasPin(phrase) && cities.some(isMajorCity))));
-  const usage = isStated && boundaries[1] !== 'none' ? 'stated' : 'passing';
-  return [{ key, start, end, cities, usage }];
+function readTag(
+  { key, start, end, first }: Phrase,
+  gazetteer: Gazetteer,
+): AmbiguousLocality | undefined {
+  const affix = first.kind === 'word' ? undefined : findCityAffix(key, gazetteer);
+  return affix && { ...affix, start, end, usage: 'tag' };
 }
 
-/** The gazetteer has towns named "Best" and "Of", and airport codes such as "WAS". */
+function readWords(phrase: Phrase, gazetteer: Gazetteer): AmbiguousLocality | undefined {
+  const {
+    key,
+    start,
+    end,
+    following: [next],
+  } = phrase;
+  const cities = isPlausibleName(phrase) ? findCitiesByKey(key, gazetteer) : [];
+  if (cities.length === 0) return undefined;
+
+  const hasStateCode = /^ ?,? [A-Z]{2}$/.test(`${next?.separator}${next?.text}`);
+  const usage = hasStateCode || isStated(phrase) ? 'stated' : 'passing';
+  return { key, start, end, cities, usage, hasStateCode };
+}
+
+/** The gazetteer has towns named "Best", "Date" and "Sandwich". */
 function isPlausibleName(phrase: Phrase): boolean {
-  const { key, tokens, first } = phrase;
-  if (classifyWord(key, () => false) === 'descriptor') return false;
-  if (/^[a-z]{1,2}$/.test(key)) return first.casing === 'upper' && phrase.boundaries[1] === 'hard';
+  const { key, tokens, first, boundaries } = phrase;
+  if (first.kind !== 'word' || tokens.length > MAX_LOCALITY_TOKEN_COUNT) return false;
+  if (/^[a-z]{1,2}$/.test(key)) return first.casing === 'upper' && boundaries[1] === 'hard';
   if (tokens.every((token) => isFunctionWord(token.key))) return false;
+  if (classifyWord(key) === 'descriptor') return false;
   return (
     isProperName(phrase) ||
     hasLocalityLead(phrase) ||
-    tokens.length > 1 ||
-    !isCommonWord(key) ||
-    key.length > 4
+    !tokens.every((token) => isDictionaryWord(token.key))
   );
 }
 
-/** Finds a city at either end of a hashtag or at the end of a handle: "#nyceats", "@bao_london". */
-function readTag(
-  { key, start, end, first, tokens }: Phrase,
-  gazetteer: Gazetteer,
-): AmbiguousLocality[] {
-  if (tokens.length > 1) return [];
-  for (let length = key.length; length >= 2; length--) {
-    const affixes = [
-      key.slice(-length),
-      ...(first.kind === 'hashtag' ? [key.slice(0, length)] : []),
-    ];
-    for (const affix of affixes) {
-      const rest = key.replace(affix, '');
-      const cities = findCities(affix, gazetteer).filter((city) =>
-        isPlausibleAffix(affix, rest, city),
-      );
-      if (cities.length > 0) return [{ key: affix, start, end, cities, usage: 'tag' }];
-    }
-  }
-  return [];
-}
-
-/** A short affix is often an accident, as "del" is in "#delicious". */
-function isPlausibleAffix(affix: string, rest: string, city: City): boolean {
-  if (!/^[a-z]+$/.test(affix)) return isMajorCity(city);
-  const isOwnName = toNameKey(city.name).startsWith(affix) && affix.length >= 5;
-  const initials = city.name.replace(/\P{Lu}/gu, '').toLowerCase();
-  const hasKnownRest = rest === '' || classifyWord(rest, () => false) !== 'distinctive';
-  const isAlias =
-    affix.length >= 4
-      ? !isCommonWord(affix) || toNameKey(city.name) === affix
-      : initials.startsWith(affix);
+function isStated(phrase: Phrase): boolean {
+  const { first, following, boundaries } = phrase;
+  const isAppended = /^[^\n]*[,(|–—-] ?$/.test(first.separator) || hasPin(phrase);
+  const endsClause = following[0]?.casing !== 'lower' || following[0].startsPhrase;
   return (
-    isOwnName ||
-    (isMajorCity(city) && isAlias && (hasKnownRest || (affix === initials && affix.length > 2)))
+    (hasLocalityLead(phrase) || (isAppended && endsClause)) &&
+    (boundaries[1] !== 'none' || first.casing === 'lower')
   );
-}
-
-function findCities(key: string, gazetteer: Gazetteer): City[] {
-  const isAbbreviation = /^[a-z]{1,3}$/.test(key);
-  return gazetteer
-    .findCities(key)
-    .filter(
-      (city) =>
-        !(isAbbreviation || isCommonWord(key)) || isMajorCity(city) || toNameKey(city.name) === key,
-    );
 }
 
 /** Keeps "New York City" and drops the "New York" and "York" inside it. */
 function removeNested(localities: AmbiguousLocality[]): AmbiguousLocality[] {
   const outermost: AmbiguousLocality[] = [];
-  for (const locality of localities.toSorted((a, b) => a.start - b.start || b.end - a.end)) {
+  for (const locality of localities.toSorted(
+    (first, second) => first.start - second.start || second.end - first.end,
+  )) {
     if (locality.start >= (outermost.at(-1)?.end ?? 0)) outermost.push(locality);
   }
   return outermost;
@@ -140,6 +114,10 @@ function findNeighbour(cities: City[], anchors: Coordinates[]): City | undefined
   );
 }
 
-export function isMajorCity({ population }: City): boolean {
-  return population >= MAJOR_CITY_POPULATION;
+function findDistantTown({ cities, usage, hasStateCode }: AmbiguousLocality): City | undefined {
+  if (usage !== 'stated') return undefined;
+  return cities.find(
+    ({ isDistrict, population }) =>
+      !isDistrict && (hasStateCode || population >= MIN_DISTANT_TOWN_POPULATION),
+  );
 }

@@ -1,18 +1,24 @@
 import { splitNameWords, toNameKey } from '@restaurant-list/core/names';
 import type { TaggedPlace } from '../source-text';
+import { isMajorCity } from './city-names';
 import { findPhraseCues } from './cues';
-import { isMajorCity, type Locality } from './localities';
+import type { Locality } from './localities';
 import type { ParsedText } from './parsed-text';
-import type { Boundary, Phrase } from './phrases';
-import type { Span } from './tokens';
-import { isFunctionWord } from './vocabulary';
-import { BOUNDARY_WEIGHTS, CUE_WEIGHTS, THRESHOLDS, type Cue } from './weights';
-import { getSpecificity } from './name-comparison';
+import type { Phrase } from './phrases';
+import { isOverlapping, type Span } from './tokens';
+
+import { CUE_WEIGHTS, SOFT_BOUNDARY_WEIGHT, THRESHOLDS, type Cue } from './weights';
+import { getSpecificity } from './word-classes';
+import { isFunctionWord } from './word-frequency';
 
 const MAX_MENTION_COUNT = 500;
+/** Among more hashtags than this, one often spells the name of a restaurant by chance. */
+const MAX_FEW_HASHTAG_COUNT = 8;
+const MAX_LOWER_CASE_WORD_COUNT = 5;
 /** What may stand between a name and its address: a handle, punctuation, emoji, "located at". */
 const GAP_BEFORE_ADDRESS = /^\P{L}*(@[\w.]+\P{L}+)?((is )?(located )?at |ad+ress?e?\P{L}+)?$/iu;
-const GAP_BEFORE_LOCALITY = /^[^\p{L}\n.!?]*((in|near|à|en) (the )?)?$/iu;
+const GAP_BEFORE_LOCALITY = /^[^\p{L}\n.!?]*((in|near|à|en) (the |la )?)?$/iu;
+const ADDRESS_TAIL = /^([ ,#]{1,3}[\p{Lu}\d][\p{L}\d]{0,20}){0,6}[ ,#]{1,3}$/u;
 const MAX_GAP_LENGTH = 60;
 
 /** A part of the text that may name a restaurant. Mentions overlap until one is selected. */
@@ -33,13 +39,13 @@ export interface Mention extends Span {
 export function findMentions(parsed: ParsedText, authorHandle = ''): Mention[] {
   const authorKey = toNameKey(authorHandle);
   const getPlausibility = (mention: Mention) =>
-    getCueScore(mention) + mention.boundaryScore + getSpecificity(mention.words, parsed.isLocality);
+    getCueScore(mention) + mention.boundaryScore + getSpecificity(mention.words, parsed.classify);
 
   return [
     ...parsed.taggedPlaces.map(toTaggedMention),
     ...parsed.phrases
       .filter((phrase) => hasNameShape(phrase) && !isLocation(phrase, parsed))
-      .map((phrase) => toMention(phrase, parsed, authorKey)),
+      .flatMap((phrase) => toMention(phrase, parsed, authorKey) ?? []),
   ]
     .map((mention) => ({ mention, plausibility: getPlausibility(mention) }))
     .filter(({ mention, plausibility }) => mention.key !== '' && plausibility >= THRESHOLDS.lookup)
@@ -55,10 +61,7 @@ export function getCueScore({ cues }: Mention): number {
 
 /** True if the text alone says that `mention` is a venue, whether or not the catalog has it. */
 export function isStronglyCued(mention: Mention): boolean {
-  return (
-    getCueScore(mention) + mention.boundaryScore >= THRESHOLDS.strongCue &&
-    mention.boundaryScore > BOUNDARY_WEIGHTS.none
-  );
+  return getCueScore(mention) + mention.boundaryScore >= THRESHOLDS.strongCue;
 }
 
 function toTaggedMention(taggedPlace: TaggedPlace & Span): Mention {
@@ -68,18 +71,32 @@ function toTaggedMention(taggedPlace: TaggedPlace & Span): Mention {
   return { text: name, key, words, start, end, cues: ['tagged'], boundaryScore: 0, taggedPlace };
 }
 
-function toMention(phrase: Phrase, parsed: ParsedText, authorKey: string): Mention {
-  const { key, start, end, tokens } = phrase;
-  const locality = findAdjacent(parsed.text, phrase, parsed.localities, GAP_BEFORE_LOCALITY);
+/** Returns undefined for a phrase that is cut out of the middle of a longer name. */
+function toMention(phrase: Phrase, parsed: ParsedText, authorKey: string): Mention | undefined {
+  const {
+    key,
+    start,
+    end,
+    tokens,
+    boundaries: [leftBoundary, rightBoundary],
+  } = phrase;
+  if (leftBoundary === 'none') return undefined;
+
+  const nextLocality = findAdjacent(parsed.text, phrase, parsed.localities, GAP_BEFORE_LOCALITY);
+  const locality = nextLocality?.usage === 'tag' ? undefined : nextLocality;
   const address = findAdjacent(parsed.text, phrase, parsed.addresses, GAP_BEFORE_ADDRESS);
-  const hasLocality = locality !== undefined && locality.usage !== 'tag';
+  const boundaries = [leftBoundary, (address ?? locality) ? 'hard' : rightBoundary];
+  if (boundaries.includes('none')) return undefined;
 
   const cues: Cue[] = findPhraseCues(phrase);
-  if (address && phrase.boundaries[0] === 'hard') cues.push('beforeAddress');
-  if (hasLocality) cues.push('beforeLocality');
-  if (key === authorKey) cues.push('author');
+  if (address && leftBoundary === 'hard') cues.push('beforeAddress');
+  if (locality) cues.push('beforeLocality');
+  if (hasLocalitySuffix(phrase, parsed)) cues.push('localitySuffix');
+  if (cues.includes('hashtag') && parsed.hashtagCount <= MAX_FEW_HASHTAG_COUNT) {
+    cues.push('oneOfFewHashtags');
+  }
+  if (key === authorKey && cues.includes('handle')) cues.push('author');
 
-  const rightBoundary: Boundary = address || hasLocality ? 'hard' : phrase.boundaries[1];
   return {
     text: parsed.text.slice(start, end),
     key,
@@ -87,9 +104,19 @@ function toMention(phrase: Phrase, parsed: ParsedText, authorKey: string): Menti
     start,
     end,
     cues,
-    boundaryScore: BOUNDARY_WEIGHTS[phrase.boundaries[0]] + BOUNDARY_WEIGHTS[rightBoundary],
-    locality: hasLocality ? locality : undefined,
+    boundaryScore: boundaries.reduce(
+      (sum, boundary) => sum + (boundary === 'soft' ? SOFT_BOUNDARY_WEIGHT : 0),
+      0,
+    ),
+    locality,
   };
+}
+
+/** True for "@lilianyc" and "#lilianyc". */
+function hasLocalitySuffix({ key, start, first }: Phrase, { localities }: ParsedText): boolean {
+  const locality =
+    first.kind === 'word' ? undefined : localities.find((other) => other.start === start);
+  return locality !== undefined && key !== locality.key && key.endsWith(locality.key);
 }
 
 /** Rules out the bulk of a text's phrases: those that end in "the" or run on like a sentence. */
@@ -101,18 +128,22 @@ function hasNameShape({ tokens, first, key }: Phrase): boolean {
   return (
     /\p{L}/u.test(key) &&
     key.length > 1 &&
-    lowerCaseCount <= 4 &&
+    lowerCaseCount <= MAX_LOWER_CASE_WORD_COUNT &&
     !endsInFunctionWord &&
+    !(first.kind === 'word' && isFunctionWord(key)) &&
     last.text !== '&'
   );
 }
 
-function isLocation(phrase: Phrase, { addresses, localities }: ParsedText): boolean {
+/** True for an address, the floor and district that follow one, and a major city. */
+function isLocation(phrase: Phrase, { text, addresses, localities }: ParsedText): boolean {
+  const address = addresses.findLast(({ start }) => start < phrase.end);
+  const isAddress =
+    address !== undefined &&
+    (isOverlapping(address, phrase) ||
+      (phrase.first.kind === 'word' && ADDRESS_TAIL.test(text.slice(address.end, phrase.start))));
   return (
-    addresses.some(
-      ({ start, end }) =>
-        phrase.end > start && (phrase.end <= end || (phrase.start < end && phrase.start !== start)),
-    ) ||
+    isAddress ||
     localities.some(
       ({ start, end, usage, city }) =>
         start <= phrase.start && phrase.end <= end && usage !== 'tag' && isMajorCity(city),

@@ -1,19 +1,24 @@
 import { distance } from 'fastest-levenshtein';
-import { classifyWord, getWordRarity, type WordClass } from './vocabulary';
-import { NAME_WEIGHTS, SPECIFICITY_WEIGHTS } from './weights';
+import { NAME_WEIGHTS } from './weights';
+import {
+  classifyParts,
+  getSpecificity,
+  getStrongestClass,
+  type WordClassifier,
+} from './word-classes';
 
-const MAX_WORD_LENGTH = 20;
-const MIN_TYPO_LENGTH = 5;
-/** From the class that changes a name least to the one that changes it most. */
-const WORD_CLASSES: WordClass[] = ['filler', 'locality', 'descriptor', 'distinctive'];
-
-type LocalityTest = (key: string) => boolean;
+const LETTERS_PER_TYPO = 6;
+const MAX_TYPO_COUNT = 2;
+/** What is left of "'s", "'n'", "l'", "d'" and the article "a". */
+const CLITIC = /^[snlda]?$/;
 
 export interface NameComparison {
   /** 0 for the same name, and lower the more the two differ. */
   score: number;
-  /** How unlikely the shared words are to be shared by chance. */
+  /** The specificity of the words that the two share. */
   specificity: number;
+  /** Each run of words that only the record has. */
+  extraRuns: string[][];
 }
 
 /**
@@ -23,74 +28,52 @@ export interface NameComparison {
 export function compareNames(
   key: string,
   nameWords: string[],
-  isLocality: LocalityTest,
+  classify: WordClassifier,
 ): NameComparison {
-  const { sharedWords, extraNameWords, keyFragments } = alignWords(key, nameWords);
+  const { sharedWords, extraRuns, keyFragments } = alignWords(key, nameWords);
+  const classifyExtra = (parts: string[]) =>
+    CLITIC.test(parts.join('')) ? 'filler' : classifyParts(parts, classify);
   const mentionExtra = getStrongestClass(
-    keyFragments.map((fragment) => classifyFragment(fragment, isLocality)),
+    keyFragments.map((fragment) => classifyExtra([...fragment])),
   );
-  const recordExtra = getStrongestClass(
-    extraNameWords.map((word) => classifyFragment(word, isLocality)),
+  const recordExtra = getStrongestClass(extraRuns.map(classifyExtra));
+
+  // People change the end of a name far more often than its start.
+
+  const isStartDifferent = [extraRuns[0] ?? [], [...(keyFragments[0] ?? '')]].some(
+    (parts) => !['filler', 'ownType'].includes(classifyExtra(parts)),
   );
-  const aligned = {
-    score: NAME_WEIGHTS.extraWords[mentionExtra][recordExtra],
-    specificity: getSpecificity(sharedWords, isLocality),
-  };
-  return aligned.score < NAME_WEIGHTS.typo && isMisspelling(key, nameWords.join(''))
-    ? { score: NAME_WEIGHTS.typo, specificity: getSpecificity(nameWords, isLocality) }
-    : aligned;
-}
+  const isInflected =
+    sharedWords.some((word) => !key.includes(word)) ||
+    keyFragments.some((fragment) => fragment.length === 1);
+  const score =
+    NAME_WEIGHTS.extraWords[mentionExtra][recordExtra] +
+    (isStartDifferent ? NAME_WEIGHTS.differentStart : 0) +
+    (isInflected ? NAME_WEIGHTS.inflection : 0);
 
-export function getSpecificity(words: string[], isLocality: LocalityTest): number {
-  const sum = words.reduce((total, word) => total + getWordSpecificity(word, isLocality), 0);
-  return Math.min(SPECIFICITY_WEIGHTS.max, sum);
-}
-
-function getWordSpecificity(word: string, isLocality: LocalityTest): number {
-  const wordClass = classifyWord(word, isLocality);
-  if (wordClass !== 'distinctive') return SPECIFICITY_WEIGHTS[wordClass];
-  // Bytes measure information better than characters: one ideograph is worth three letters.
-  const lengthScale = Math.min(1, Buffer.byteLength(word) / 4);
-  return SPECIFICITY_WEIGHTS.distinctive * Math.max(0.15, getWordRarity(word)) * lengthScale;
-}
-
-/** Splits `fragment` into known words, as "pizzanyc" is, and returns their strongest class. */
-export function classifyFragment(fragment: string, isLocality: LocalityTest): WordClass {
-  if (/^[a-z]?$/.test(fragment)) return 'filler';
-  // The element at each index is the class of the fragment up to that index.
-  const prefixClasses: WordClass[] = ['filler'];
-  for (let end = 1; end <= fragment.length; end++) {
-    const options = prefixClasses.map((prefixClass, start) =>
-      prefixClass === 'distinctive' || end - start > MAX_WORD_LENGTH
-        ? 'distinctive'
-        : getStrongestClass([prefixClass, classifyWord(fragment.slice(start, end), isLocality)]),
-    );
-    const isPossessive = end === 1 && fragment.startsWith('s');
-    prefixClasses.push(isPossessive ? 'filler' : getWeakestClass(options));
-  }
-  return prefixClasses.at(-1) ?? 'distinctive';
+  return score < NAME_WEIGHTS.typo && isMisspelling(key, nameWords.join(''))
+    ? { score: NAME_WEIGHTS.typo, specificity: getSpecificity(nameWords, classify), extraRuns: [] }
+    : { score, specificity: getSpecificity(sharedWords, classify), extraRuns };
 }
 
 /** Removes from `key` each longest run of `nameWords` that it contains. */
 function alignWords(key: string, nameWords: string[]) {
   const sharedWords: string[] = [];
-  const extraNameWords: string[] = [];
+  const extraRuns: string[][] = [[]];
   let remainder = key;
-  let index = 0;
-  let followsExtraWord = false;
-  while (index < nameWords.length) {
-    const run = findLongestRun(remainder, nameWords.slice(index));
+  let remainingWords = nameWords;
+  while (remainingWords[0] !== undefined) {
+    const run = findLongestRun(remainder, remainingWords);
     if (run) {
       remainder = remainder.replace(run.text, ' ');
       sharedWords.push(...run.words);
+      extraRuns.push([]);
     } else {
-      // Adjacent extra words are joined, because "east village" is a locality and "east" is not.
-      extraNameWords.push(`${followsExtraWord ? extraNameWords.pop() : ''}${nameWords[index]}`);
+      extraRuns.at(-1)?.push(remainingWords[0]);
     }
-    followsExtraWord = !run;
-    index += run?.words.length ?? 1;
+    remainingWords = remainingWords.slice(run?.words.length ?? 1);
   }
-  return { sharedWords, extraNameWords, keyFragments: remainder.split(' ') };
+  return { sharedWords, extraRuns, keyFragments: remainder.split(' ') };
 }
 
 function findLongestRun(key: string, nameWords: string[]) {
@@ -107,14 +90,6 @@ function findLongestRun(key: string, nameWords: string[]) {
 }
 
 function isMisspelling(key: string, nameKey: string): boolean {
-  const maxDistance = Math.min(2, Math.floor(nameKey.length / MIN_TYPO_LENGTH));
+  const maxDistance = Math.min(MAX_TYPO_COUNT, Math.floor(nameKey.length / LETTERS_PER_TYPO));
   return distance(key, nameKey) <= maxDistance;
-}
-
-function getStrongestClass(classes: WordClass[]): WordClass {
-  return WORD_CLASSES.findLast((wordClass) => classes.includes(wordClass)) ?? 'filler';
-}
-
-function getWeakestClass(classes: WordClass[]): WordClass {
-  return WORD_CLASSES.find((wordClass) => classes.includes(wordClass)) ?? 'distinctive';
 }

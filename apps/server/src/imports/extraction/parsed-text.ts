@@ -2,11 +2,13 @@ import type { Coordinates } from '@restaurant-list/core/geo';
 import type { Gazetteer } from '../../catalog/gazetteer';
 import type { SourceText, TaggedPlace } from '../source-text';
 import { findAddresses, type StreetAddress } from './addresses';
-import { findLocalities, isMajorCity, type Locality } from './localities';
+import { getAreaKeys, isMajorCity } from './city-names';
+import { findLocalities, type Locality } from './localities';
 import { listPhrases, type Phrase } from './phrases';
 import { findRegion, mergeRegions, type Region } from './regions';
-import { tokenizeText, type Span } from './tokens';
+import { tokenizeText, type Span, type Token } from './tokens';
 import { REGION_WEIGHTS } from './weights';
+import { classifyWord, type WordClassifier } from './word-classes';
 
 /** Everything that is known about a text before the catalog is consulted. */
 export interface ParsedText {
@@ -19,8 +21,11 @@ export interface ParsedText {
   localities: Locality[];
   regions: Region[];
   near: Coordinates | undefined;
-  /** True for the key of a city or district in one of `regions`, named in the text or not. */
-  isLocality: (key: string) => boolean;
+  hashtagCount: number;
+  /** True if the author does not capitalise names. */
+  isLowerCase: boolean;
+  /** Also knows the localities of the text and of the user. */
+  classify: WordClassifier;
 }
 
 export function parseText(
@@ -28,53 +33,70 @@ export function parseText(
   gazetteer: Gazetteer,
   near: Coordinates | undefined,
 ): ParsedText {
-  const { text, taggedPlaces } = prependTaggedPlaces(source);
+  const { text, taggedPlaces } = composeText(source);
   const tokens = tokenizeText(text);
   const phrases = listPhrases(tokens);
   const localities = findLocalities(phrases, gazetteer, near);
   const regions = mergeRegions([
-    ...localities.map(toRegionVote),
+    ...localities.map((locality) => toRegionVote(locality, localities)),
     ...taggedPlaces.flatMap(({ coordinates }) =>
       coordinates ? [{ ...coordinates, weight: REGION_WEIGHTS.stated }] : [],
     ),
     ...(near ? [{ ...near, weight: REGION_WEIGHTS.user }] : []),
   ]);
 
-  const localityCache = new Map<string, boolean>();
-  function isLocality(key: string): boolean {
-    const result =
-      localityCache.get(key) ?? gazetteer.findCities(key).some((city) => findRegion(regions, city));
-    localityCache.set(key, result);
-    return result;
-  }
-
-  const addresses = findAddresses(text);
-  const foldedText = tokens.map(({ key }) => key).join('');
   return {
     text,
-    foldedText,
+    foldedText: tokens.map(({ key }) => key).join(''),
     phrases,
     taggedPlaces,
-    addresses,
+    addresses: findAddresses(text),
     localities,
     regions,
     near,
-    isLocality,
+    hashtagCount: tokens.filter(({ kind }) => kind === 'hashtag').length,
+    isLowerCase: !tokens.some(isCapitalisedMidSentence),
+    classify: createClassifier(localities, regions, gazetteer),
   };
 }
 
-/** Writes each tagged place as a line of text, so that its address is read like any other. */
-function prependTaggedPlaces(source: SourceText): Pick<ParsedText, 'text' | 'taggedPlaces'> {
+/** Adds the tagged places and the author, who may be the restaurant, as lines of the text. */
+function composeText(source: SourceText): Pick<ParsedText, 'text' | 'taggedPlaces'> {
   let header = '';
   const taggedPlaces = source.taggedPlaces.map((place) => {
     const start = header.length;
     header += `${place.name}, ${place.address ?? ''}\n\n`;
     return { ...place, start, end: start + place.name.length };
   });
-  return { text: header + source.text, taggedPlaces };
+  const footer = source.authorHandle ? `\n\n@${source.authorHandle.replace(/^@/, '')}` : '';
+  return { text: header + source.text + footer, taggedPlaces };
 }
 
-function toRegionVote({ city, usage }: Locality): Region {
+/** Repeating a city in the same way adds less each time. */
+function toRegionVote({ city, usage }: Locality, localities: Locality[]): Region {
+  const count = localities.filter((other) => other.city === city && other.usage === usage).length;
   const scale = isMajorCity(city) ? 1 : REGION_WEIGHTS.smallCityScale;
-  return { lat: city.lat, lng: city.lng, weight: REGION_WEIGHTS[usage] * scale };
+  return {
+    lat: city.lat,
+    lng: city.lng,
+    weight: (REGION_WEIGHTS[usage] * scale) / Math.sqrt(count),
+  };
+}
+
+function createClassifier(
+  localities: Locality[],
+  regions: Region[],
+  gazetteer: Gazetteer,
+): WordClassifier {
+  const localityKeys = new Set([
+    ...localities
+      .filter(({ usage, city }) => usage !== 'passing' || isMajorCity(city))
+      .flatMap(({ key, city }) => [key, ...getAreaKeys(city.name)]),
+    ...regions.flatMap((region) => getAreaKeys(gazetteer.findNearestCity(region)?.name ?? '')),
+  ]);
+  return (key) => (localityKeys.has(key) ? 'locality' : classifyWord(key));
+}
+
+function isCapitalisedMidSentence({ kind, casing, separator, key }: Token): boolean {
+  return kind === 'word' && casing === 'title' && separator === ' ' && key.length > 3;
 }

@@ -1,8 +1,12 @@
 import { isCapitalised, startsSentence, type Span, type Token } from './tokens';
-import { isCommonWord, isFunctionWord } from './vocabulary';
+import { classifyWord } from './word-classes';
+import { isCommonWord, isDictionaryWord, isFunctionWord } from './word-frequency';
 
+export const MAX_LOCALITY_TOKEN_COUNT = 3;
 const MAX_TOKEN_COUNT = 8;
 const MAX_PHRASE_LENGTH = 60;
+/** A short word such as "of" or "del" that a name keeps in lower case. */
+const CONNECTOR = /^(?!(in|is|was|has|or|but)$).{1,3}$/;
 
 /**
  * How clearly a name would end at one edge of a phrase. 'hard' is punctuation or a change of case,
@@ -25,9 +29,12 @@ export interface Phrase extends Span {
 export function listPhrases(tokens: Token[]): Phrase[] {
   return tokens.flatMap((first, index) => {
     const preceding = tokens.slice(Math.max(0, index - 6), index);
+    const leftBoundary = getLeftBoundary(first, preceding.at(-1));
+    // Only a locality can start in the middle of a name.
+    const maxTokenCount = leftBoundary === 'none' ? MAX_LOCALITY_TOKEN_COUNT : MAX_TOKEN_COUNT;
     const phrases: Phrase[] = [];
     let key = '';
-    for (const [offset, last] of tokens.slice(index, index + MAX_TOKEN_COUNT).entries()) {
+    for (const [offset, last] of tokens.slice(index, index + maxTokenCount).entries()) {
       if ((offset > 0 && last.startsPhrase) || last.end - first.start > MAX_PHRASE_LENGTH) break;
       key += last.key;
       const endIndex = index + offset + 1;
@@ -40,40 +47,51 @@ export function listPhrases(tokens: Token[]): Phrase[] {
         first,
         preceding,
         following,
-        boundaries: [
-          getLeftBoundary(first, preceding.at(-1)),
-          getRightBoundary(last, following[0]),
-        ],
+        boundaries: [leftBoundary, getRightBoundary(last, following[0])],
       });
     }
     return phrases;
   });
 }
 
-/** True for "Tavern on the Green" and "Mangal 2", whose inner words and numbers have no capital. */
-export function isProperName({ tokens, first }: Phrase): boolean {
-  const edges = [first, tokens.at(-1) ?? first];
+/** Also true for "Tavern on the Green", "Mangal 2" and "Kaki omakase". */
+export function isProperName({ tokens, first, following }: Phrase): boolean {
+  const last = tokens.at(-1) ?? first;
+  const endsInDescriptor =
+    (following[0]?.startsPhrase ?? true) && classifyWord(last.key) === 'descriptor';
   return (
     tokens.some(isCapitalised) &&
-    edges.every(({ casing, text }) => casing !== 'lower' && text !== '&') &&
-    tokens.every(({ casing, key }) => casing !== 'lower' || key.length <= 3)
+    first.casing !== 'lower' &&
+    first.text !== '&' &&
+    (last.casing !== 'lower' || endsInDescriptor) &&
+    tokens.slice(1, -1).every(({ casing, key }) => casing !== 'lower' || CONNECTOR.test(key))
   );
 }
 
 function getLeftBoundary(first: Token, previous: Token | undefined): Boundary {
-  if (!previous || first.startsPhrase) return 'hard';
+  if (!previous || followsPunctuation(first)) return 'hard';
   const boundary = getBoundary(first, previous);
   // The capital of "Try" in "Try Lilia" belongs to the sentence.
-  const isSentenceCase = startsSentence(previous) && isCommonWord(previous.key);
+  const isSentenceCase = startsSentence(previous) && isDictionaryWord(previous.key);
   return boundary === 'none' && isSentenceCase ? 'soft' : boundary;
 }
 
 function getRightBoundary(last: Token, next: Token | undefined): Boundary {
-  return !next || next.startsPhrase || last.kind === 'handle' ? 'hard' : getBoundary(last, next);
+  return !next || followsPunctuation(next) || last.kind === 'handle'
+    ? 'hard'
+    : getBoundary(last, next);
 }
 
 function getBoundary(inside: Token, outside: Token): Boundary {
-  if (inside.casing !== 'lower' && outside.casing === 'lower') return 'hard';
-  const isSameCasing = inside.casing === outside.casing && inside.casing !== 'none';
-  return isSameCasing && !isFunctionWord(outside.key) ? 'none' : 'soft';
+  if (inside.casing !== outside.casing) return outside.casing === 'lower' ? 'hard' : 'soft';
+  if (isFunctionWord(outside.key)) return 'soft';
+  if (outside.casing === 'lower') return isCommonWord(outside.key) ? 'soft' : 'none';
+
+  const isTouching = inside.end === outside.start || outside.end === inside.start;
+  return outside.casing === 'none' && !isTouching ? 'soft' : 'none';
+}
+
+/** An opening quotation mark may either start a name or be inside one: `Tacos "El Paisa"`. */
+function followsPunctuation({ startsPhrase, separator }: Token): boolean {
+  return startsPhrase || /["“']$/.test(separator);
 }

@@ -1,58 +1,96 @@
-import { splitNameWords, toNameKey } from '@restaurant-list/core/names';
+import { splitNameWords } from '@restaurant-list/core/names';
+import { findTypeLabel } from '@restaurant-list/core/place-type';
 import type { CatalogPlace } from '../../catalog/catalog-place';
 import { parseRecordAddress, type StreetAddress } from './addresses';
+import { getAreaKeys } from './city-names';
 import { tokenizeText } from './tokens';
+import { NAME_WEIGHTS } from './weights';
+import type { WordClassifier } from './word-classes';
 
-const NAME_PART_SEPARATOR = /[/|(),（）]| [-–—] /;
-/** What follows is usually a second business, a host or a chef: "Fushimi at Times Square". */
-const NAME_TAIL = / (&|and|at|by|of) .*/i;
+/** What follows is usually a branch, a host or a second business: "Fushimi at Times Square". */
+const NAME_TAIL = /( (&|and|at|by|of|[-–—]) |[(（,]).*/i;
 
 /** A record in the forms that are compared with the text. */
 export interface PlaceProfile {
   place: CatalogPlace;
-  /** The words of each name. */
-  names: string[][];
-  /** The words before a tail such as "at …", or of the whole name. */
-  shortName: string[];
+  /** Each name that the record may go by, with the score of an exact match on it. */
+  names: { words: string[]; score: number }[];
   address: StreetAddress;
-  /** The keys of its city, neighbourhood, borough and street. */
+  /** The keys of its city, borough and neighbourhood. */
   areaKeys: string[];
+  /** Also knows the record's areas, and that "pizza" adds nothing to the name of a pizzeria. */
+  classify: WordClassifier;
 }
 
-export function createPlaceProfile(place: CatalogPlace): PlaceProfile {
-  const { name, altNames, instagram, address, neighbourhood, city } = place;
-  const names = new Set([name, ...name.split(NAME_PART_SEPARATOR), ...altNames, instagram]);
-  const streetAddress = parseRecordAddress(address);
-  const areas = [
-    city,
-    neighbourhood,
-    ...neighbourhood.split(/[-/,]/),
-    ...address.split(',').slice(1),
-  ];
-  return {
-    place,
-    names: [...names].map(splitWords).filter((words) => words.length > 0),
-    shortName: splitWords(name.replace(NAME_TAIL, '')),
-    address: streetAddress,
-    areaKeys: [...new Set([...areas.map(toAreaKey), streetAddress.streetWords.join('')])].filter(
-      (key) => /\p{L}{2}/u.test(key),
-    ),
+/** Returns the profile of each of `places` by id. */
+export function createPlaceProfiles(
+  places: CatalogPlace[],
+  classifyInText: WordClassifier,
+): Map<string, PlaceProfile> {
+  const profiles = new Map<string, PlaceProfile>();
+  const keysByArea = new Map<string, string[]>();
+  for (const place of places) {
+    if (profiles.has(place.id)) continue;
+    const areaKeys = getAreaNames(place).flatMap((area) => {
+      if (!keysByArea.has(area)) keysByArea.set(area, getAreaKeys(area));
+      return keysByArea.get(area) ?? [];
+    });
+    profiles.set(place.id, createPlaceProfile(place, [...new Set(areaKeys)], classifyInText));
+  }
+  return profiles;
+}
+
+function getAreaNames({ city, neighbourhood, address }: CatalogPlace): string[] {
+  const districts = address
+    .split(',')
+    .slice(1)
+    .map((part) => part.replace(/\S*\d\S*/g, ''));
+  return [city, ...districts, ...neighbourhood.split(/[-/,]/)];
+}
+
+function createPlaceProfile(
+  place: CatalogPlace,
+  areaKeys: string[],
+  classifyInText: WordClassifier,
+): PlaceProfile {
+  const { name, altNames, instagram } = place;
+  const fullNames = new Set([name, ...name.split(/[/|／]/), ...altNames, instagram]);
+  const names = [...new Set([...fullNames, name.replace(NAME_TAIL, '')])]
+    .map((text) => ({
+      words: splitWords(text),
+      score: fullNames.has(text) ? 0 : NAME_WEIGHTS.shortName,
+    }))
+    .filter(({ words }) => words.length > 0);
+
+  const address = parseRecordAddress(place.address);
+  const streetKey = address.streetWords.join('');
+  const typeLabels = new Set([
+    place.type,
+    ...(names[0]?.words ?? []).flatMap((word) => findTypeLabel(word) ?? []),
+  ]);
+
+  const classify: WordClassifier = (key) => {
+    const wordClass = classifyInText(key);
+    if (wordClass === 'descriptor')
+      return typeLabels.has(findTypeLabel(key) ?? key) ? 'ownType' : wordClass;
+    const isOwnArea =
+      wordClass === 'distinctive' &&
+      ((key === streetKey && !names[0]?.words.includes(key)) ||
+        areaKeys.some((areaKey) => isAreaName(key, areaKey)));
+    return isOwnArea ? 'locality' : wordClass;
   };
+  return { place, names, address, areaKeys, classify };
 }
 
-/** True for the name of one of the record's areas, or an abbreviation such as "bk" or "ldn". */
-export function isOwnArea({ areaKeys }: PlaceProfile, key: string): boolean {
-  if (!/^[a-z]{2,3}$/.test(key)) return areaKeys.includes(key);
-  return areaKeys.some(
-    (areaKey) => areaKey[0] === key[0] && new RegExp([...key].join('.*')).test(areaKey),
-  );
+/** True for `areaKey` itself, and for a contraction of it such as "bk" or "ldn". */
+function isAreaName(key: string, areaKey: string): boolean {
+  if (key[0] !== areaKey[0]) return false;
+  const isContraction =
+    /^[a-z][^\W\daeiou]{1,2}$/.test(key) && new RegExp([...key].join('.*')).test(areaKey);
+  return key === areaKey || isContraction;
 }
 
-function toAreaKey(area: string): string {
-  return toNameKey(area.replace(/\d+| (north|south)$/gi, ''));
-}
-
-/** Splits scripts without spaces too, as the text is split. */
+/** Splits scripts without spaces too, in the way that the text is split. */
 function splitWords(name: string): string[] {
   return /\p{Lo}/u.test(name)
     ? tokenizeText(name)

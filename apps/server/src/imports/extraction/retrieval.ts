@@ -1,16 +1,16 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
 import type { CatalogPlace } from '../../catalog/catalog-place';
 import type { Database } from '../../database/connection';
-import { getCueScore, isStronglyCued, type Mention } from './mentions';
+import { isStronglyCued, type Mention } from './mentions';
 import type { ParsedText } from './parsed-text';
 import { lookUpPlaces, type Lookup } from './place-lookup';
-import { getStems, getWordOffsets } from './stems';
-import { BOUNDARY_WEIGHTS } from './weights';
+import { getStems, getWordOffsets, MIN_STEM_BYTES } from './stems';
+import { CUE_WEIGHTS } from './weights';
 
 const MAX_REGION_COUNT = 3;
 const MAX_HOUSE_NUMBER_COUNT = 60;
 /** A strongly cued name is also looked up by this many letters, in case its end differs. */
-const SHORT_PREFIX_LENGTH = 5;
+const SHORT_PREFIX_LENGTH = 4;
 
 /** Returns the records that each mention may name. */
 export async function retrievePlaces(
@@ -50,29 +50,39 @@ export function getSearchCenters(mention: Mention, { regions, near }: ParsedText
     .map(({ lat, lng }) => ({ lat, lng }));
 }
 
-/** The better cued a mention is, the more loosely it is looked up. */
 function planLookups(mention: Mention, parsed: ParsedText): Lookup[] {
-  const { key, cues } = mention;
-  const isWholeName = mention.boundaryScore > BOUNDARY_WEIGHTS.none && getCueScore(mention) > 0;
-  const prefixes = isWholeName ? getStems(mention, parsed) : [];
-  const exactKeys = isWholeName ? [] : [key];
-  if (isStronglyCued(mention)) {
-    prefixes.push(...prefixes.map((stem) => [...stem].slice(0, SHORT_PREFIX_LENGTH).join('')));
-    exactKeys.push(
-      ...getWordOffsets(mention)
-        .filter((offset) => offset > 2)
-        .map((offset) => key.slice(0, offset)),
-    );
-  }
-
+  const { prefixes, exactKeys } = getLookupKeys(mention, parsed);
   const centers = getSearchCenters(mention, parsed);
-  const worldwideKeys =
-    centers.length === 0 ? [key, ...prefixes] : prefixes.slice(0, cues.includes('hashtag') ? 0 : 1);
-  return [
-    ...centers.flatMap((center) => [
-      ...prefixes.map((stem) => ({ key: stem.replace(/(?<=....)s$/, ''), isPrefix: true, center })),
-      ...exactKeys.map((exactKey) => ({ key: exactKey, isPrefix: false, center })),
-    ]),
-    ...worldwideKeys.map((worldwideKey) => ({ key: worldwideKey, isPrefix: false })),
-  ];
+  const regionalLookups = centers.flatMap((center) => [
+    // Without its last "s", "joes" also finds "Joe".
+    ...prefixes.map((prefix) => ({
+      key: prefix.replace(/(?<=....)s$/, ''),
+      isPrefix: true,
+      center,
+    })),
+    ...exactKeys.map((key) => ({ key, isPrefix: false, center })),
+  ]);
+  if (centers.length === 0)
+    return getStems(mention, parsed).map((key) => ({ key, isPrefix: false }));
+
+  const isName = prefixes.length > 0 && !mention.cues.includes('hashtag');
+  return isName ? [...regionalLookups, { key: mention.key, isPrefix: false }] : regionalLookups;
+}
+
+/** The better cued a mention is, the more loosely it is looked up. */
+function getLookupKeys(mention: Mention, parsed: ParsedText) {
+  const { key, cues } = mention;
+  if (!cues.some((cue) => CUE_WEIGHTS[cue] > 0)) return { prefixes: [], exactKeys: [key] };
+
+  const stems = getStems(mention, parsed);
+  const isHandle = cues.includes('handle');
+  if (!isHandle && !isStronglyCued(mention)) return { prefixes: stems, exactKeys: [] };
+
+  const leadingParts = getWordOffsets(mention)
+    .map((offset) => key.slice(0, offset))
+    .filter((part) => Buffer.byteLength(part) >= MIN_STEM_BYTES);
+  const shortPrefixes = stems.map((stem) => [...stem].slice(0, SHORT_PREFIX_LENGTH).join(''));
+  // A handle may end in an abbreviation that only the record explains, such as "ldn".
+  const withoutSuffix = isHandle ? leadingParts.slice(2).slice(-3, -2) : [];
+  return { prefixes: [...stems, ...shortPrefixes, ...withoutSuffix], exactKeys: leadingParts };
 }

@@ -54,22 +54,41 @@ function getPriority({ salience, match, isTicked }: Selection): number {
 }
 
 function isDuplicate(selection: Selection, earlier: Selection): boolean {
-  const { mention, match, matches, coreferences } = selection;
-  if (isOverlapping(mention, earlier.mention)) return true;
+  return (
+    isOverlapping(selection.mention, earlier.mention) ||
+    fitsEarlierRecord(selection, earlier) ||
+    reusesEarlierAddress(selection, earlier) ||
+    isOtherFormOfName(selection, earlier)
+  );
+}
 
+function fitsEarlierRecord({ match, matches }: Selection, earlier: Selection): boolean {
   const sharedMatch = matches.find(({ place }) => place.id === earlier.match?.place.id);
-  if (match && sharedMatch && getRank(match) - getRank(sharedMatch) < THRESHOLDS.rivalMargin)
-    return true;
+  return !!match && !!sharedMatch && getRank(match) - getRank(sharedMatch) < THRESHOLDS.rivalMargin;
+}
 
+/** An address confirms one restaurant, and not also a partial name in the same building. */
+function reusesEarlierAddress({ match }: Selection, earlier: Selection): boolean {
+  return (
+    match?.addressAgreement === 'sameBuilding' &&
+    match.nameScore < THRESHOLDS.partialName &&
+    match.place.address === earlier.match?.place.address
+  );
+}
+
+function isOtherFormOfName(selection: Selection, earlier: Selection): boolean {
+  const { mention, match, matches, coreferences, isTicked } = selection;
   // "Joe's Pizza" and "Joe's Coffee" share a stem, but each is the whole name of its own record.
   const isOwnRestaurant =
-    selection.isTicked &&
+    isTicked &&
     match?.nameScore === 0 &&
     !earlier.mention.key.includes(mention.key) &&
-    !sharedMatch;
-  return (
-    !isOwnRestaurant &&
-    (coreferences.includes(earlier.mention) ||
-      earlier.coreferences.some((other) => isOverlapping(other, mention)))
-  );
+    !matches.some(
+      ({ place, nameScore }) =>
+        place.id === earlier.match?.place.id && nameScore >= THRESHOLDS.partialName,
+    );
+  const isCoreference =
+    coreferences.includes(earlier.mention) ||
+    earlier.coreferences.some((other) => isOverlapping(other, mention));
+  return isCoreference && !isOwnRestaurant;
 }

@@ -1,18 +1,18 @@
 import type { Mention } from './mentions';
-import { classifyFragment } from './name-comparison';
-import type { ParsedText } from './parsed-text';
-import { classifyWord } from './vocabulary';
 
-const MIN_STEM_BYTES = 3;
+import type { ParsedText } from './parsed-text';
+import { classifyParts } from './word-classes';
+
+export const MIN_STEM_BYTES = 3;
 
 /**
  * Returns the key of `mention` and what is left of it without the known words at its ends, longest
  * first: "eatkidpizzanyc", "kidpizzanyc", "eatkidpizza", "kidpizza", "eatkid" and "kid".
  */
-export function getStems(mention: Mention, { isLocality }: ParsedText): string[] {
+export function getStems(mention: Mention, { classify }: ParsedText): string[] {
   const { key } = mention;
   const isAffix = (fragment: string) =>
-    Buffer.byteLength(fragment) > 1 && classifyFragment(fragment, isLocality) !== 'distinctive';
+    Buffer.byteLength(fragment) > 1 && classifyParts([...fragment], classify) !== 'distinctive';
   const offsets = getWordOffsets(mention);
   const starts = [0, ...offsets.filter((offset) => isAffix(key.slice(0, offset)))];
   const ends = [key.length, ...offsets.filter((offset) => isAffix(key.slice(offset)))];
@@ -20,7 +20,7 @@ export function getStems(mention: Mention, { isLocality }: ParsedText): string[]
   const stems = starts
     .flatMap((start) => ends.map((end) => key.slice(start, end)))
     .filter((stem) => Buffer.byteLength(stem) >= MIN_STEM_BYTES)
-    .filter((stem) => classifyWord(stem, isLocality) === 'distinctive');
+    .filter((stem) => classify(stem) === 'distinctive');
   return [...new Set([key, ...stems])].sort((first, second) => second.length - first.length);
 }
 

@@ -4,40 +4,59 @@
 /** Evidence that a mention names a restaurant that the text recommends. */
 export const CUE_WEIGHTS = {
   tagged: 7,
-  handle: 3.3,
+  handle: 3.5,
   pin: 3,
   beforeAddress: 2,
-  properName: 1.8,
-  heading: 1,
-  quoted: 1.5,
-  hashtag: 1.5,
-  venueLead: 1.3,
-  beforeLocality: 1.2,
+  properName: 1.2,
+  heading: 1.2,
+  quoted: 2.4,
+  hashtag: 0.4,
+  oneOfFewHashtags: 0.7,
+  localitySuffix: 1.1,
+  venueLead: 1.6,
+  beforeLocality: 1,
   caseless: 0.8,
+  multipleWords: 0.5,
+  venueWord: 0.7,
   listItem: 0.6,
-  venuePredicate: 0.4,
+  venuePredicate: 0.6,
   localityLead: -1.5,
-  author: -1,
+  author: -1.8,
   aside: -3,
   credit: -2,
+  personalHandle: -2,
+  companion: -0.8,
+  tagRun: -1.7,
+  sentenceCase: -1,
 };
 export type Cue = keyof typeof CUE_WEIGHTS;
 
-export const BOUNDARY_WEIGHTS = { hard: 0, soft: -0.4, none: -2 };
+/** For each edge of a mention at which a longer name might go on. */
+export const SOFT_BOUNDARY_WEIGHT = -0.4;
 
 /** Evidence from the catalog and from the rest of the text. */
 export const SALIENCE_WEIGHTS = {
   sameBuilding: 3,
-  inVenueList: 1.5,
+  inVenueList: 2.2,
   inLowerCaseText: 1.2,
-  repetition: 0.5,
-  overshadowed: -2.5,
+  repetition: 0.4,
+  echoInTag: 0.3,
+  specificity: 1,
+  nameScore: 1.5,
+  boundaryScore: 1.2,
+  regionScore: 0.2,
+  gapToMostSalient: -0.3,
+  overshadowed: -1.9,
+  mostSalient: 0.6,
+  area: -5,
+  containingNames: -0.7,
 };
 
 /** What one shared word of each class says. A distinctive word is scaled by its rarity. */
 export const SPECIFICITY_WEIGHTS = {
   filler: 0.2,
   locality: 0.5,
+  ownType: 0.5,
   descriptor: 0.5,
   distinctive: 2.4,
   max: 3.6,
@@ -46,12 +65,16 @@ export const SPECIFICITY_WEIGHTS = {
 export const NAME_WEIGHTS = {
   /** By the strongest class of word that only the mention has, then that only the record has. */
   extraWords: {
-    filler: { filler: 0, locality: -0.2, descriptor: -0.6, distinctive: -1.6 },
-    locality: { filler: 0, locality: -0.3, descriptor: -0.6, distinctive: -1.6 },
-    descriptor: { filler: -0.7, locality: -0.9, descriptor: -2, distinctive: -3.2 },
-    distinctive: { filler: -2, locality: -2.6, descriptor: -3.2, distinctive: -4 },
+    filler: { filler: 0, locality: -0.2, ownType: -0.4, descriptor: -0.6, distinctive: -1.3 },
+    locality: { filler: 0, locality: -0.4, ownType: -0.4, descriptor: -0.6, distinctive: -1.3 },
+    ownType: { filler: -0.2, locality: -0.4, ownType: -0.6, descriptor: -1.2, distinctive: -2 },
+    descriptor: { filler: -0.8, locality: -1, ownType: -2, descriptor: -2, distinctive: -3.2 },
+    distinctive: { filler: -2, locality: -2.6, ownType: -3, descriptor: -3.2, distinctive: -4 },
   },
-  typo: -1.6,
+  differentStart: -0.6,
+  inflection: -0.4,
+  restInText: 1.4,
+  typo: -1.9,
   shortName: -0.5,
   specificityScale: 0.5,
   rival: -0.4,
@@ -60,13 +83,25 @@ export const NAME_WEIGHTS = {
 export const ADDRESS_WEIGHTS = { sameBuilding: 3, sameStreet: 0.3, unknown: 0, different: -2.5 };
 
 /** Votes for the region that the text is about. */
-export const REGION_WEIGHTS = { stated: 3, passing: 0.8, tag: 0.8, user: 1.4, smallCityScale: 0.5 };
+export const REGION_WEIGHTS = {
+  stated: 3,
+  passing: 0.8,
+  tag: 1.2,
+  user: 0.9,
+  restaurant: 0.8,
+  smallCityScale: 0.5,
+};
 
 export const LOCATION_WEIGHTS = {
   atTaggedPosition: 2,
   outsideRegions: -4,
-  outsideOwnLocality: -1,
+  /** Replaces `outsideRegions` when the text names no city. */
+  farFromUser: -1.9,
+  outsideOwnLocality: -2.2,
+  localitySuffix: 0.4,
+  insideOwnLocality: 0.4,
   namedArea: 0.4,
+  exactName: 0.2,
   nearLocality: 1.2,
   nearUser: 0.15,
 };
@@ -75,14 +110,20 @@ export const THRESHOLDS = {
   /** Cues and specificity that make a phrase worth a catalog lookup. */
   lookup: 1.5,
   /** Cues that make a name a candidate even when the catalog lacks it. */
-  strongCue: 3,
-  shownSalience: 3.3,
+  strongCue: 2.8,
+  shownSalience: 3.5,
   tickedSalience: 4,
+  /** A region with this share of the main region's votes is as likely as the main one. */
+  regionShare: 0.85,
+  comparableName: -3.3,
   alternativeIdentity: -2,
   shownIdentity: -0.8,
-  confidentIdentity: 0,
+  confidentIdentity: -0.3,
   /** A name score below this is a partial name, which can have rivals. */
   partialName: -0.5,
   rivalMargin: 0.35,
+  /** The specificity from which a match counts towards a list, and a name votes for a region. */
   listedSpecificity: 1.2,
+  votingSpecificity: 2.2,
+  rareWordSpecificity: 1.6,
 };

@@ -1,0 +1,229 @@
+import type { Coordinates } from '@restaurant-list/core/geo';
+import fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { seedCatalog } from '../../../test/seed-catalog';
+import { openTestDatabase } from '../../../test/test-database';
+import { createPlaceSearch } from '../../catalog/place-search';
+import type { SourceText } from '../source-text';
+import { extractCandidates, SEARCH_TIMEOUT_MS } from './extract-candidates';
+
+const LONDON = { lat: 51.51, lng: -0.12 };
+const PARIS = { lat: 48.86, lng: 2.35 };
+const CHAIN_STREETS = ['Alder', 'Birch', 'Cedar', 'Hazel', 'Larch', 'Maple', 'Rowan', 'Willow'];
+
+const { connection, close } = await openTestDatabase();
+const context = { database: connection.database, placeSearch: createPlaceSearch(connection) };
+afterAll(close);
+
+beforeAll(async () => {
+  const london = { ...LONDON, city: 'London' };
+  await seedCatalog(connection, [
+    { id: 'zaffiro', name: 'Trattoria Zaffiro', address: '12 Mill Lane', ...london },
+    {
+      id: 'kumoya',
+      name: 'Kumoya Ramen',
+      address: '3 Dock Road',
+      neighbourhood: 'Saltmarsh',
+      ...london,
+    },
+    { id: 'pellam', name: 'Pellam & Daughters', address: '80 Canal Street', ...london },
+    { id: 'spot', name: 'Spot', address: '5 Well Street', ...london },
+    { id: 'lobster-roll', name: 'Lobster Roll', address: '6 Well Street', ...london },
+    { id: 'saltmarsh', name: 'Saltmarsh Cafe', address: '9 Dock Road', ...london },
+    { id: 'velouria-london', name: 'Velouria', address: '7 Well Street', ...london },
+    { id: 'velouria-paris', name: 'Vélouria', address: '4 Rue Verte', city: 'Paris', ...PARIS },
+    { id: 'tsukikage', name: '月影食堂', address: '', city: 'Tokyo', lat: 35.68, lng: 139.7 },
+    ...CHAIN_STREETS.map((street, index) => ({
+      ...london,
+      id: `brindlewick-${street}`,
+      name: 'Brindlewick Bakery',
+      address: `20 ${street} Street`,
+      lat: LONDON.lat + index / 100,
+    })),
+  ]);
+});
+
+function extractFromText(text: string, near?: Coordinates, fields?: Partial<SourceText>) {
+  return extractCandidates(context, { format: 'caption', text, taggedPlaces: [], ...fields }, near);
+}
+
+async function getTickedIds(...args: Parameters<typeof extractFromText>) {
+  const candidates = await extractFromText(...args);
+  return candidates.filter(({ selected }) => selected).map(({ match }) => match?.providerPlaceId);
+}
+
+describe('ways to name a restaurant', () => {
+  test.each([
+    ['a pin', '📍 Trattoria Zaffiro', ['zaffiro']],
+    ['a handle', 'so good @pellamanddaughters', ['pellam']],
+    ['a handle with a city suffix', 'so good @kumoya_ldn', ['kumoya']],
+    ['a handle with spaces', 'come with me to @Kumoya Ramen it was great', ['kumoya']],
+    ['a hashtag', 'What a night #trattoriazaffiro #londonfood', ['zaffiro']],
+    ['a numbered list', '1. Velouria\n2. Kumoya Ramen', ['velouria-london', 'kumoya']],
+    ['prose', 'We ate at Kumoya and then tried Pellam & Daughters.', ['kumoya', 'pellam']],
+    ['lower case', 'you have to go to trattoria zaffiro its so good', ['zaffiro']],
+    ['styled letters', '📍 𝐊𝐮𝐦𝐨𝐲𝐚 𝐑𝐚𝐦𝐞𝐧', ['kumoya']],
+    [
+      'headings',
+      '# 1. Velouria\nA small room.\n# 2. Kumoya\nGo early.',
+      ['velouria-london', 'kumoya'],
+    ],
+    ['a misspelling above the right address', 'Kumoja Ramen\n📍 3 Dock Rd', ['kumoya']],
+    ['French', 'On a dîné chez Velouria à Paris hier soir', ['velouria-paris']],
+    ['Japanese', '東京の「月影食堂」に行きました', ['tsukikage']],
+  ])('ticks %s', async (_description, text, expectedIds) => {
+    expect(await getTickedIds(text, LONDON)).toEqual(expectedIds);
+  });
+
+  test('ticks a tagged place at its own position', async () => {
+    const taggedPlaces = [{ name: 'Velouria', coordinates: PARIS }];
+    expect(await getTickedIds('so good', LONDON, { taggedPlaces })).toEqual(['velouria-paris']);
+  });
+
+  test('ticks the restaurant that wrote the post', async () => {
+    const fields = { authorHandle: 'trattoriazaffiro' };
+    expect(await getTickedIds('New menu from Friday', LONDON, fields)).toEqual(['zaffiro']);
+  });
+
+  test('a name, its handle and its hashtag are one candidate', async () => {
+    const text = 'Lunch at Kumoya Ramen (@kumoya.ldn)\n#kumoyaramen';
+    expect(await extractFromText(text, LONDON)).toHaveLength(1);
+  });
+});
+
+describe('text that only looks like a restaurant', () => {
+  test.each([
+    ['an everyday word', 'Spot on, what a lovely spot. 📍 Kumoya Ramen'],
+    ['a dish', 'We ordered:\n- Lobster Roll\n- Miso Soup\n📍 Kumoya Ramen'],
+    ['a neighbourhood', '@kumoyaramen\n📍 Saltmarsh'],
+    ['a sister restaurant', '@kumoyaramen is from the team behind @velouria'],
+  ])('does not tick %s', async (_description, text) => {
+    expect(await getTickedIds(text, LONDON)).toEqual(['kumoya']);
+  });
+
+  test('offers neither the author nor a photographer', async () => {
+    const text = 'More from @maple.eats soon\n📸: @quillfeather';
+    expect(await extractFromText(text, LONDON, { authorHandle: 'maple.eats' })).toEqual([]);
+  });
+});
+
+describe('choosing the record', () => {
+  test('a city in the text outranks the location of the user', async () => {
+    const [candidate] = await extractFromText('📍 Velouria #parisfood #paris', LONDON);
+    expect(candidate).toMatchObject({
+      cityHint: 'Paris',
+      match: { providerPlaceId: 'velouria-paris' },
+    });
+  });
+
+  test('a unique name is ticked without any location', async () => {
+    expect(await getTickedIds('📍 Trattoria Zaffiro')).toEqual(['zaffiro']);
+  });
+
+  test('the other restaurants of a list decide its city', async () => {
+    const text = '1. Velouria\n2. Kumoya Ramen\n3. Trattoria Zaffiro';
+    expect(await getTickedIds(text, PARIS)).toEqual(['velouria-london', 'kumoya', 'zaffiro']);
+  });
+
+  test('a namesake outside the stated city is only an alternative', async () => {
+    expect(await extractFromText('📍 Kumoya Ramen in Chicago', LONDON)).toMatchObject([
+      { match: null, selected: false, alternatives: [{ providerPlaceId: 'kumoya' }] },
+    ]);
+  });
+
+  test('a chain with no hint shows the nearest branch, and the others as alternatives', async () => {
+    const [candidate] = await extractFromText('📍 Brindlewick Bakery', LONDON);
+    expect(candidate?.match?.providerPlaceId).toBe('brindlewick-Alder');
+    expect(candidate?.alternatives).toHaveLength(7);
+  });
+
+  test('an address chooses the branch', async () => {
+    const text = '@brindlewickbakery\n📍 20 Rowan St';
+    expect(await getTickedIds(text, LONDON)).toEqual(['brindlewick-Rowan']);
+  });
+
+  test('a branch that the catalog lacks is not ticked', async () => {
+    expect(await getTickedIds('@brindlewickbakery\n📍 450 Station Road', LONDON)).toEqual([]);
+  });
+
+  test('a near miss is shown but not ticked', async () => {
+    expect(await extractFromText('📍 Kumoda Ramen', LONDON)).toMatchObject([
+      { match: { providerPlaceId: 'kumoya' }, selected: false },
+    ]);
+  });
+});
+
+describe('candidates', () => {
+  test('a strongly cued name that the catalog lacks is offered as not found', async () => {
+    expect(await extractFromText('📍 Oxbow Larder\n41 Quarry Road', LONDON)).toMatchObject([
+      { rawName: 'Oxbow Larder', match: null, selected: false, hasTimedOut: false },
+    ]);
+  });
+
+  test('the excerpt is the sentence that says most about the restaurant', async () => {
+    const text =
+      'Rainy day. The broth at @kumoyaramen is worth the queue! Go early.\n📍 Kumoya Ramen';
+    const [candidate] = await extractFromText(text, LONDON);
+    expect(candidate?.excerpt).toBe('The broth at @kumoyaramen is worth the queue!');
+  });
+
+  test.each([
+    ['Kumoya Ramen', ' the broth here is so rich and'],
+    ['Oxbow Larder', ' the broth here is so rich and'],
+  ])('%s stays a short name in a 2,200-character line after a pin', async (name, filler) => {
+    const candidates = await extractFromText(`📍 ${name}`.padEnd(2200, filler), LONDON);
+    expect(candidates.map(({ rawName }) => rawName)).toEqual([name]);
+  });
+
+  test('a search past the timeout marks its candidate', async () => {
+    onTestFinished(() => void vi.useRealTimers());
+    const placeSearch = {
+      search() {
+        vi.useFakeTimers({ toFake: ['setTimeout'] });
+        setImmediate(() => vi.advanceTimersByTime(SEARCH_TIMEOUT_MS));
+        return new Promise<never>(() => {});
+      },
+    };
+    const source: SourceText = { format: 'caption', text: '📍 Oxbow Larder', taggedPlaces: [] };
+    expect(await extractCandidates({ ...context, placeSearch }, source, LONDON)).toMatchObject([
+      { rawName: 'Oxbow Larder', match: null, hasTimedOut: true },
+    ]);
+  });
+});
+
+describe('malformed text', () => {
+  test('any text gives candidates with short names', async () => {
+    const fragment = fc.oneof(
+      fc.constantFrom(
+        '📍',
+        '@',
+        '#',
+        '\n',
+        ' ',
+        '\0',
+        '\ud83d',
+        'Kumoya',
+        ' at ',
+        '12 Mill Lane',
+        '月影',
+        '9'.repeat(400),
+      ),
+      fc.string({ unit: 'binary' }),
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.array(fragment, { maxLength: 40 }), async (fragments) => {
+        const candidates = await extractFromText(fragments.join(''), LONDON);
+        expect(candidates.filter(({ rawName }) => rawName.length > 60)).toEqual([]);
+      }),
+      { seed: 1, numRuns: 60 },
+    );
+  });
+
+  test.each(['a', '1 ', '📍', ' ', '@a', 'A-', '\n', '月', 'in Paris '])(
+    'a restaurant is found after 20,000 characters of %j',
+    async (unit) => {
+      const text = `${''.padEnd(20_000, unit)}\n📍 Trattoria Zaffiro, 12 Mill Lane`;
+      expect(await getTickedIds(text, LONDON)).toEqual(['zaffiro']);
+    },
+  );
+});
