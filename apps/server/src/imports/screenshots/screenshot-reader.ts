@@ -2,6 +2,7 @@ import Tesseract from 'tesseract.js';
 import { ImportError } from '../import-error';
 import type { SourceText } from '../source-text';
 import { convertToGreyscale, decodeImage, isolateWhiteText } from './image-filters';
+import { removeInterfaceText } from './interface-text';
 import { startOcrEngine, type OcrEngine } from './ocr-engine';
 import { mergeTextLines, toTextLines } from './text-lines';
 import { unwrapLines } from './unwrap-lines';
@@ -22,10 +23,22 @@ export function createScreenshotReader(): ScreenshotReader {
 
   return {
     async readScreenshots(images) {
-      engine ??= startOcrEngine();
-      const texts: string[] = [];
-      for (const image of images) texts.push(await readScreenshot(await engine, image));
-      return { format: 'screenshot', text: texts.join('\n\n'), taggedPlaces: [] };
+      engine ??= startOcrEngine().catch((error: unknown) => {
+        // The next import tries again.
+        engine = undefined;
+        throw error;
+      });
+      const startedEngine = await engine;
+      const posts = [];
+      for (const image of images) {
+        posts.push(removeInterfaceText(await readScreenshot(startedEngine, image)));
+      }
+      return {
+        format: 'screenshot',
+        text: posts.map(({ text }) => text).join('\n\n'),
+        authorHandle: posts[0]?.authorHandle,
+        taggedPlaces: [],
+      };
     },
 
     async close() {

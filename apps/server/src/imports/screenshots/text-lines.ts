@@ -2,8 +2,10 @@ import type { Bbox, Line } from 'tesseract.js';
 
 const MIN_LINE_CONFIDENCE = 55;
 const MIN_SYMBOL_CONFIDENCE = 75;
+/** What Tesseract makes of a pin or a check box at the start of a line. */
+const MISREAD_BULLET = /^(?:[$?®©¢OQ@]|\(\S?\)|9(?= \d)) /;
 const SPACE_BETWEEN_JAPANESE =
-  /(?<=[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}]) (?=[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}])/gu;
+  /(?<=[#\p{scx=Han}\p{scx=Hira}\p{scx=Kana}]) (?=[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}])/gu;
 
 export interface TextLine {
   text: string;
@@ -27,8 +29,9 @@ function toTextLine({ words, bbox }: Line): TextLine {
     0,
   );
   const text = words
-    .map((word) => (isMisreadEmoji(word) ? '•' : word.text))
+    .map((word) => (isMisreadEmoji(word) ? '•' : word.text.replace(/^\|$/, 'I')))
     .join(' ')
+    .replace(MISREAD_BULLET, '• ')
     .replace(SPACE_BETWEEN_JAPANESE, '');
   const firstBox = words[0]?.bbox ?? bbox;
   return {
@@ -40,7 +43,7 @@ function toTextLine({ words, bbox }: Line): TextLine {
 }
 
 function isMisreadEmoji({ text, confidence }: Line['words'][number]): boolean {
-  return text.length <= 2 && confidence < MIN_SYMBOL_CONFIDENCE;
+  return /^\P{Lo}{1,2}$/u.test(text) && confidence < MIN_SYMBOL_CONFIDENCE;
 }
 
 function countLetters(text: string): number {
