@@ -1,7 +1,7 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
 import type { PlaceRef } from '@restaurant-list/core/place';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { formatCount } from '../../ui/format';
@@ -48,7 +48,9 @@ export function MapView({
     [cameraTarget, viewport],
   );
   const layers = useMemo(() => getLayers(baseStyle, colors), [baseStyle, colors]);
-  const markers = useMemo(() => toMarkerCollection(places), [places]);
+  // Handing thousands of markers to MapLibre is slow, so the controls respond first.
+  const drawnPlaces = useDeferredValue(places);
+  const markers = useMemo(() => toMarkerCollection(drawnPlaces), [drawnPlaces]);
   const highlights = useMemo(
     () => toHighlightCollection({ selection, userLocation }),
     [selection, userLocation],
@@ -63,7 +65,7 @@ export function MapView({
     >
       {camera && (
         <MapCanvas
-          accessibilityLabel={`Map with ${formatCount(places.length, 'place')}`}
+          accessibilityLabel={`Map with ${formatCount(drawnPlaces.length, 'place')}`}
           baseStyle={baseStyle}
           layers={layers}
           markers={markers}

@@ -6,7 +6,7 @@ import { MAX_ZOOM } from '../camera';
 /** Places stay clustered at every zoom while they overlap, so none hides behind another. */
 export const CLUSTER_OPTIONS = {
   cluster: true,
-  clusterRadius: 36,
+  clusterRadius: 22,
   clusterMaxZoom: MAX_ZOOM,
   maxzoom: MAX_ZOOM + 1,
 };
