@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { createAppleServices } from './apple/services';
 import { createSmtpMailer } from './auth/smtp-mailer';
+import { loadGazetteer } from './catalog/gazetteer';
 import { getLoadHint } from './catalog/load-hint';
 import { createPlaceSearch } from './catalog/place-search';
 import { systemClock } from './clock';
@@ -24,6 +25,8 @@ await runCommand(async () => {
   const logger = createLogger('info');
   const connection = await connectDatabase(settings.databaseUrl);
   await migrateDatabase(connection);
+  // Otherwise the first search would wait for it.
+  await loadGazetteer();
 
   const server = await createServer({
     ...connection,
