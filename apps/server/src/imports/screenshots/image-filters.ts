@@ -26,8 +26,16 @@ export async function decodeImage(bytes: Uint8Array): Promise<DecodedImage> {
   return { pixels: data, raw: { width: info.width, height: info.height, channels: info.channels } };
 }
 
-export function convertToGreyscale({ pixels, raw }: DecodedImage): Promise<Buffer> {
-  return sharp(pixels, { raw }).toColourspace('b-w').png({ compressionLevel: 1 }).toBuffer();
+/** Inverts a dark theme, each line of which Tesseract would otherwise read twice. */
+export function convertToGreyscale(
+  { pixels, raw }: DecodedImage,
+  isDarkTheme: boolean,
+): Promise<Buffer> {
+  return sharp(pixels, { raw })
+    .negate(isDarkTheme)
+    .toColourspace('b-w')
+    .png({ compressionLevel: 1 })
+    .toBuffer();
 }
 
 /**

@@ -11,7 +11,7 @@ function renderScreenshot(markup: string, background: string) {
   const noise = { type: 'gaussian', mean: 130, sigma: 45 } as const;
   const fill = background === 'noise' ? { background: 'grey', noise } : { background };
   const text = { text: markup, font: 'sans', dpi: 280, width: 1100, spacing: 12, rgba: true };
-  return sharp({ create: { width: 1170, height: 1200, channels: 3, ...fill } })
+  return sharp({ create: { width: 1170, height: 1400, channels: 3, ...fill } })
     .composite([{ input: { text }, left: 35, top: 60 }])
     .png()
     .toBuffer();
@@ -33,6 +33,13 @@ test.each([
 
 test('joins wrapped lines and keeps the line breaks of the author', async () => {
   const text = 'We walked for an hour along the canal and ended up at Kumoya Ramen\nGo early';
+  expect(await readText(text)).toBe(text);
+});
+
+test('reads a long list, which is split between the workers, in order', async () => {
+  const text = Array.from({ length: 17 }, (_item, index) => `Table ${index + 20} is free`).join(
+    '\n',
+  );
   expect(await readText(text)).toBe(text);
 });
 

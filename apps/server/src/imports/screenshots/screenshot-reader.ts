@@ -1,10 +1,16 @@
 import Tesseract from 'tesseract.js';
 import { ImportError } from '../import-error';
 import type { SourceText } from '../source-text';
-import { convertToGreyscale, decodeImage, isolateWhiteText } from './image-filters';
+import {
+  convertToGreyscale,
+  decodeImage,
+  isolateWhiteText,
+  type DecodedImage,
+} from './image-filters';
 import { removeInterfaceText } from './interface-text';
 import { startOcrEngine, type OcrEngine } from './ocr-engine';
-import { mergeTextLines, toTextLines } from './text-lines';
+import { detectPageLayout } from './page-layout';
+import { mergeTextLines, toTextLines, type TextLine } from './text-lines';
 import { unwrapLines } from './unwrap-lines';
 
 /** Pure white for text that an app draws, and a lower level for text compressed with a video. */
@@ -51,9 +57,7 @@ async function readScreenshot(engine: OcrEngine, bytes: Uint8Array): Promise<str
   const image = await decodeImage(bytes).catch((cause: unknown) => {
     throw new ImportError("Couldn't open this image — try another screenshot", { cause });
   });
-  const plainLines = toTextLines(
-    await engine.recognizeLines(await convertToGreyscale(image), Tesseract.PSM.AUTO),
-  );
+  const plainLines = await readPlainText(engine, image);
   const finalBoxes = plainLines
     .filter(({ confidence }) => confidence >= FINAL_CONFIDENCE)
     .map(({ box }) => box);
@@ -64,4 +68,13 @@ async function readScreenshot(engine: OcrEngine, bytes: Uint8Array): Promise<str
     }),
   );
   return unwrapLines(mergeTextLines([...plainLines, ...overlayLines.flat()]), image.raw.width);
+}
+
+async function readPlainText(engine: OcrEngine, image: DecodedImage): Promise<TextLine[]> {
+  const { isDarkTheme, sections } = detectPageLayout(image);
+  const greyscale = await convertToGreyscale(image, isDarkTheme);
+  const lines = await Promise.all(
+    sections.map((section) => engine.recognizeLines(greyscale, Tesseract.PSM.AUTO, section)),
+  );
+  return toTextLines(lines.flat());
 }
