@@ -6,14 +6,14 @@ import type { CatalogPlace } from '../../catalog/catalog-place';
 import { loadGazetteer } from '../../catalog/gazetteer';
 import type { Context } from '../../services';
 import type { SourceText } from '../source-text';
-import { toCandidate } from './candidates';
-import { inferRegions } from './inferred-regions';
-import { findMentions, type Mention } from './mentions';
-import { parseText, type ParsedText } from './parsed-text';
-import { createReadings } from './readings';
-import { getSearchCenters, retrievePlaces } from './retrieval';
-import { scoreSalience } from './salience';
-import { selectReadings, type Selection } from './selection';
+import { inferRegions } from './matching/inferred-regions';
+import { resolveMentions } from './matching/resolutions';
+import { getSearchCenters, retrievePlaces } from './matching/retrieval';
+import { toCandidate } from './selection/candidates';
+import { scoreSalience } from './selection/salience';
+import { selectResolutions, type Selection } from './selection/selection';
+import { findMentions, type Mention } from './text/mentions';
+import { parseText, type ParsedText } from './text/parsed-text';
 
 export const SEARCH_TIMEOUT_MS = 8000;
 const MAX_SEARCH_COUNT = 6;
@@ -59,8 +59,8 @@ function selectRestaurants(
   parsed: ParsedText,
 ): Selection[] {
   const regions = inferRegions(placesByMention, parsed);
-  const readings = createReadings(placesByMention, { ...parsed, regions });
-  return selectReadings(scoreSalience(readings, parsed));
+  const resolutions = resolveMentions(placesByMention, { ...parsed, regions });
+  return selectResolutions(scoreSalience(resolutions, parsed));
 }
 
 async function searchPlaces(

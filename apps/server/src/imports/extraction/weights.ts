@@ -22,7 +22,7 @@ export const CUE_WEIGHTS = {
   venuePredicate: 0.6,
   localityLead: -1.5,
   author: -1.8,
-  aside: -3,
+  passingMention: -3,
   credit: -2,
   personalHandle: -2,
   companion: -0.8,
@@ -40,13 +40,12 @@ export const SALIENCE_WEIGHTS = {
   inVenueList: 2.2,
   inLowerCaseText: 1.2,
   repetition: 0.4,
-  echoInTag: 0.3,
-  specificity: 1,
+  repeatedInHashtag: 0.3,
   nameScore: 1.5,
   boundaryScore: 1.2,
   regionScore: 0.2,
   gapToMostSalient: -0.3,
-  overshadowed: -1.9,
+  secondary: -1.9,
   mostSalient: 0.6,
   area: -5,
   containingNames: -0.7,
@@ -77,7 +76,7 @@ export const NAME_WEIGHTS = {
   typo: -1.9,
   shortName: -0.5,
   specificityScale: 0.5,
-  rival: -0.4,
+  competingName: -0.4,
 };
 
 export const ADDRESS_WEIGHTS = { sameBuilding: 3, sameStreet: 0.3, unknown: 0, different: -2.5 };
@@ -112,16 +111,18 @@ export const THRESHOLDS = {
   /** Cues that make a name a candidate even when the catalog lacks it. */
   strongCue: 2.8,
   shownSalience: 3.5,
-  tickedSalience: 4,
+  selectedSalience: 4,
+  /** Salience above this does not lower that of the other mentions any further. */
+  certainSalience: 10,
   /** A region with this share of the main region's votes is as likely as the main one. */
   regionShare: 0.85,
   comparableName: -3.3,
   alternativeIdentity: -2,
   shownIdentity: -0.8,
   confidentIdentity: -0.3,
-  /** A name score below this is a partial name, which can have rivals. */
+  /** A name score below this is a partial name, which can be ambiguous. */
   partialName: -0.5,
-  rivalMargin: 0.35,
+  ambiguityMargin: 0.35,
   /** The specificity from which a match counts towards a list, and a name votes for a region. */
   listedSpecificity: 1.2,
   votingSpecificity: 2.2,

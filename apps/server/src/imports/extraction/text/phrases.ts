@@ -22,6 +22,8 @@ export interface Phrase extends Span {
   /** Up to six tokens before the phrase and three after it, in text order. */
   preceding: Token[];
   following: Token[];
+  /** The keys of the `preceding` tokens in the same sentence, without articles. */
+  leadingWords: string[];
   boundaries: [left: Boundary, right: Boundary];
 }
 
@@ -29,6 +31,7 @@ export interface Phrase extends Span {
 export function listPhrases(tokens: Token[]): Phrase[] {
   return tokens.flatMap((first, index) => {
     const preceding = tokens.slice(Math.max(0, index - 6), index);
+    const leadingWords = getLeadingWords([...preceding, first]);
     const leftBoundary = getLeftBoundary(first, preceding.at(-1));
     // Only a locality can start in the middle of a name.
     const maxTokenCount = leftBoundary === 'none' ? MAX_LOCALITY_TOKEN_COUNT : MAX_TOKEN_COUNT;
@@ -47,6 +50,7 @@ export function listPhrases(tokens: Token[]): Phrase[] {
         first,
         preceding,
         following,
+        leadingWords,
         boundaries: [leftBoundary, getRightBoundary(last, following[0])],
       });
     }
@@ -94,4 +98,12 @@ function getBoundary(inside: Token, outside: Token): Boundary {
 /** An opening quotation mark may either start a name or be inside one: `Tacos "El Paisa"`. */
 function followsPunctuation({ startsPhrase, separator }: Token): boolean {
   return startsPhrase || /["“']$/.test(separator);
+}
+
+function getLeadingWords(tokens: Token[]): string[] {
+  const sentenceStart = tokens.findLastIndex(({ separator }) => /[\n.!?]/.test(separator));
+  return tokens
+    .slice(Math.max(0, sentenceStart), -1)
+    .map(({ key }) => key)
+    .filter((key) => key !== 'the' && key !== 'la');
 }

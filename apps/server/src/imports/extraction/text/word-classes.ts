@@ -1,6 +1,6 @@
 import { isGenericWord, splitNameWords } from '@restaurant-list/core/names';
 import { findTypeLabel } from '@restaurant-list/core/place-type';
-import { SPECIFICITY_WEIGHTS } from './weights';
+import { SPECIFICITY_WEIGHTS } from '../weights';
 import { getWordRarity } from './word-frequency';
 
 /** From the class that changes a name least to the one that changes it most. */

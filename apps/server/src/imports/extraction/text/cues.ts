@@ -1,7 +1,7 @@
 import { isProperName, type Phrase } from './phrases';
 import { isCapitalised, startsSentence, type Token } from './tokens';
-import { isDictionaryWord } from './word-frequency';
 import { createWordSet } from './word-classes';
+import { isDictionaryWord } from './word-frequency';
 
 const PIN = /[📍📌🗺][^\n]*$|\n\s*[📍📌][\s:]*$/u;
 const VENUE_LABELS = createWordSet('location where restaurant spot place name lieu lugar ort 店名');
@@ -22,7 +22,7 @@ const CREDIT_LEADS = createWordSet(`
 const COMPANION_LEADS = createWordSet('with w by avec con mit');
 const PERSONAL_HANDLE = /foodie|blog|photo|travel|(eats|bites)\D{0,3}\d+$/;
 const CREDIT_EMOJI = /[📸📷🎥📹🎬][^\n]*$/u;
-const ASIDE_WORDS = createWordSet(`
+const PASSING_MENTION_WORDS = createWordSet(`
   sister sibling behind former formerly previously replaced alum unlike than inspired reminds
   owners founders creators
 `);
@@ -52,7 +52,7 @@ const CUE_TESTS = {
   personalHandle: ({ first, key }) => first.kind === 'handle' && PERSONAL_HANDLE.test(key),
   tagRun: isInTagRun,
   sentenceCase: isSentenceCase,
-  aside: (phrase) => getLeadingWords(phrase).some((word) => ASIDE_WORDS.has(word)),
+  passingMention: (phrase) => phrase.leadingWords.some((word) => PASSING_MENTION_WORDS.has(word)),
   localityLead: hasLocalityLead,
 } satisfies Record<string, (phrase: Phrase) => boolean>;
 
@@ -76,13 +76,13 @@ export function hasLocalityLead(phrase: Phrase): boolean {
 function hasVenueLead(phrase: Phrase): boolean {
   return (
     hasLead(phrase, VENUE_LEADS) ||
-    VENUE_LEAD_PAIRS.test(getLeadingWords(phrase).join(' ')) ||
+    VENUE_LEAD_PAIRS.test(phrase.leadingWords.join(' ')) ||
     phrase.first.separator.endsWith('@ ')
   );
 }
 
 function hasLead(phrase: Phrase, leads: Set<string>): boolean {
-  return leads.has(getLeadingWords(phrase).at(-1) ?? '');
+  return leads.has(phrase.leadingWords.at(-1) ?? '');
 }
 
 /** Several handles in a row are accounts that are tagged for reach. */
@@ -102,16 +102,6 @@ function isSentenceCase({ first, tokens, key, following: [next] }: Phrase): bool
   return isContinued && isTitleCaseWord && startsSentence(first) && isDictionaryWord(key);
 }
 
-/** The keys of the words before `phrase` in its sentence, without articles. */
-function getLeadingWords({ first, preceding }: Phrase): string[] {
-  const tokens = [...preceding, first];
-  const sentenceStart = tokens.findLastIndex(({ separator }) => /[\n.!?]/.test(separator));
-  return tokens
-    .slice(Math.max(0, sentenceStart), -1)
-    .map(({ key }) => key)
-    .filter((key) => key !== 'the' && key !== 'la');
-}
-
 /** The number of a list item such as "3. Lilia", or else the first token of `phrase`. */
 function getLineHead({ first, preceding }: Phrase): Token {
   const previous = preceding.at(-1);
@@ -121,7 +111,7 @@ function getLineHead({ first, preceding }: Phrase): Token {
 
 function startsItem(phrase: Phrase): boolean {
   const { first } = phrase;
-  const followsMarker = /[\n:•|\u20E3]| [–—-] $/.test(first.separator);
+  const followsMarker = /[\n:•|]|\u20E3| [–—-] $/.test(first.separator);
   const followsEmoji = startsSentence(first) && !/[.!?(]/.test(first.separator);
   return followsMarker || followsEmoji || getLineHead(phrase) !== first;
 }

@@ -1,11 +1,11 @@
 import { splitNameWords } from '@restaurant-list/core/names';
 import { findTypeLabel } from '@restaurant-list/core/place-type';
-import type { CatalogPlace } from '../../catalog/catalog-place';
-import { parseRecordAddress, type StreetAddress } from './addresses';
-import { getAreaKeys } from './city-names';
-import { tokenizeText } from './tokens';
-import { NAME_WEIGHTS } from './weights';
-import type { WordClassifier } from './word-classes';
+import type { CatalogPlace } from '../../../catalog/catalog-place';
+import { parseRecordAddress, type StreetAddress } from '../text/addresses';
+import { getAreaKeys } from '../text/city-names';
+import { tokenizeText } from '../text/tokens';
+import type { WordClassifier } from '../text/word-classes';
+import { NAME_WEIGHTS } from '../weights';
 
 /** What follows is usually a branch, a host or a second business: "Fushimi at Times Square". */
 const NAME_TAIL = /( (&|and|at|by|of|[-–—]) |[(（,]).*/i;

@@ -1,5 +1,5 @@
 import { splitNameWords, toNameKey } from '@restaurant-list/core/names';
-import type { City, Gazetteer } from '../../catalog/gazetteer';
+import type { City, Gazetteer } from '../../../catalog/gazetteer';
 import { classifyParts, classifyWord } from './word-classes';
 import { getWordRarity, isDictionaryWord } from './word-frequency';
 

@@ -1,5 +1,5 @@
 import { getDistanceMeters, type Coordinates } from '@restaurant-list/core/geo';
-import type { City, Gazetteer } from '../../catalog/gazetteer';
+import type { City, Gazetteer } from '../../../catalog/gazetteer';
 import { findCitiesByKey, findCityAffix, isMajorCity } from './city-names';
 import { hasLocalityLead, hasPin } from './cues';
 import { isProperName, MAX_LOCALITY_TOKEN_COUNT, type Phrase } from './phrases';

@@ -1,14 +1,18 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
-import type { Gazetteer } from '../../catalog/gazetteer';
-import type { SourceText, TaggedPlace } from '../source-text';
+import type { Gazetteer } from '../../../catalog/gazetteer';
+import type { SourceText, TaggedPlace } from '../../source-text';
+import { REGION_WEIGHTS } from '../weights';
 import { findAddresses, type StreetAddress } from './addresses';
 import { getAreaKeys, isMajorCity } from './city-names';
 import { findLocalities, type Locality } from './localities';
 import { listPhrases, type Phrase } from './phrases';
-import { findRegion, mergeRegions, type Region } from './regions';
+import { mergeRegions, type Region } from './regions';
 import { tokenizeText, type Span, type Token } from './tokens';
-import { REGION_WEIGHTS } from './weights';
 import { classifyWord, type WordClassifier } from './word-classes';
+
+/** Food emoji, and the food words that are also found inside handles and hashtags. */
+const FOOD_PATTERN =
+  /[🌭-🌯🍅-🍿🥐-🥯🧀-🧋☕]|food|eats|\b(eat|ate)\b|restaur|menu|kitchen|caf[eé]|bakery/iu;
 
 /** Everything that is known about a text before the catalog is consulted. */
 export interface ParsedText {
@@ -22,6 +26,7 @@ export interface ParsedText {
   regions: Region[];
   near: Coordinates | undefined;
   hashtagCount: number;
+  isAboutFood: boolean;
   /** True if the author does not capitalise names. */
   isLowerCase: boolean;
   /** Also knows the localities of the text and of the user. */
@@ -55,6 +60,9 @@ export function parseText(
     regions,
     near,
     hashtagCount: tokens.filter(({ kind }) => kind === 'hashtag').length,
+    isAboutFood:
+      FOOD_PATTERN.test(text) ||
+      tokens.some(({ key }) => /\D/.test(key) && classifyWord(key) === 'descriptor'),
     isLowerCase: !tokens.some(isCapitalisedMidSentence),
     classify: createClassifier(localities, regions, gazetteer),
   };

@@ -7,7 +7,7 @@ const TOKEN_PATTERN = new RegExp(
     String.raw`(?<handle>(?<![a-z\d])[@＠][\p{L}\p{N}_.]{0,40}[\p{L}\p{N}_])`,
     String.raw`(?<hashtag>[#＃]\d{0,4}\p{L}[\p{L}\p{M}\p{N}_'’]*)`,
     String.raw`(?<unspaced>[${UNSPACED}]{1,200})`,
-    String.raw`[\p{L}\p{N}](?:['’‘´\x60]?(?![${UNSPACED}\uFE0F])[\p{L}\p{M}\p{N}]){0,60}|[&＆]`,
+    String.raw`[\p{L}\p{N}](?:['’‘´\x60]?(?![${UNSPACED}]|\uFE0F)[\p{L}\p{M}\p{N}]){0,60}|[&＆]`,
   ].join('|'),
   'giu',
 );

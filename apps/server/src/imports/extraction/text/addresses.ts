@@ -35,7 +35,7 @@ const HOUSE_NUMBER = /(?<![\p{L}\d])(\d{1,5})(?:[-–] ?(\d{1,3}))?[a-z]?(?![\p{
 const MAX_HOUSE_NUMBER_DIFFERENCE = 6;
 
 export interface StreetAddress {
-  /** "37-02" is a range in most cities and one number in some, so it has both readings. */
+  /** "37-02" is a range in most cities and one number in some, so it has both resolutions. */
   houseNumbers: number[];
   streetWords: string[];
 }
@@ -64,9 +64,9 @@ function parseAddress(address: string): StreetAddress {
   const streetWords = (majorWords.length > 0 ? majorWords : words)
     .map((word) => word.replace(STREET_SUFFIX, ''))
     .map((word) => (ORDINALS.includes(word) ? String(ORDINALS.indexOf(word) + 1) : word));
-  const readings = Number(secondPart) > Number(number) ? [number, secondPart] : [];
+  const resolutions = Number(secondPart) > Number(number) ? [number, secondPart] : [];
   return {
-    houseNumbers: number ? [number + secondPart, ...readings].map(Number) : [],
+    houseNumbers: number ? [number + secondPart, ...resolutions].map(Number) : [],
     streetWords,
   };
 }

@@ -1,10 +1,10 @@
 import { toNameKey } from '@restaurant-list/core/names';
-import type { CatalogPlace } from '../../catalog/catalog-place';
-import type { Mention } from './mentions';
-import type { ParsedText } from './parsed-text';
-import { mergeRegions, type Region } from './regions';
-import { REGION_WEIGHTS, THRESHOLDS } from './weights';
-import { getSpecificity } from './word-classes';
+import type { CatalogPlace } from '../../../catalog/catalog-place';
+import type { Mention } from '../text/mentions';
+import type { ParsedText } from '../text/parsed-text';
+import { mergeRegions, type Region } from '../text/regions';
+import { getSpecificity } from '../text/word-classes';
+import { REGION_WEIGHTS, THRESHOLDS } from '../weights';
 
 /** When the text names no city, the restaurants that it names vote for the regions that have them. */
 export function inferRegions(

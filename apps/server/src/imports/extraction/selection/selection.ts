@@ -1,26 +1,26 @@
-import type { Match } from './matches';
-import { getRank } from './readings';
-import type { ScoredReading } from './salience';
-import { isOverlapping } from './tokens';
-import { THRESHOLDS } from './weights';
+import type { Match } from '../matching/matches';
+import { getRank } from '../matching/resolutions';
+import { isOverlapping } from '../text/tokens';
+import { THRESHOLDS } from '../weights';
+import type { ScoredResolution } from './salience';
 
 const MAX_CANDIDATE_COUNT = 200;
 
 /** One restaurant that the text names. */
-export interface Selection extends ScoredReading {
+export interface Selection extends ScoredResolution {
   /** Undefined for "not found". */
   match: Match | undefined;
-  isTicked: boolean;
+  isSelected: boolean;
 }
 
-/** Keeps the best reading of each restaurant, and returns them in text order. */
-export function selectReadings(readings: ScoredReading[]): Selection[] {
-  const ranking = readings
+/** Keeps the best resolution of each restaurant, and returns them in text order. */
+export function selectResolutions(resolutions: ScoredResolution[]): Selection[] {
+  const ranking = resolutions
     .map(toSelection)
     .filter(({ match, isVenue }) => match ?? isVenue)
     .sort(
       (first, second) =>
-        Number(second.isTicked) - Number(first.isTicked) ||
+        Number(second.isSelected) - Number(first.isSelected) ||
         getPriority(second) - getPriority(first),
     );
 
@@ -33,24 +33,24 @@ export function selectReadings(readings: ScoredReading[]): Selection[] {
     .sort((first, second) => first.mention.start - second.mention.start);
 }
 
-function toSelection(reading: ScoredReading): Selection {
+function toSelection(resolution: ScoredResolution): Selection {
   const {
     confidentMatch,
     salience,
     isVenue,
     matches: [best],
-  } = reading;
+  } = resolution;
   const isNearMatch = isVenue && best !== undefined && best.identity >= THRESHOLDS.shownIdentity;
   const isShown = isNearMatch || (confidentMatch && salience >= THRESHOLDS.shownSalience);
   return {
-    ...reading,
+    ...resolution,
     match: isShown ? best : undefined,
-    isTicked: confidentMatch !== undefined && salience >= THRESHOLDS.tickedSalience,
+    isSelected: confidentMatch !== undefined && salience >= THRESHOLDS.selectedSalience,
   };
 }
 
-function getPriority({ salience, match, isTicked }: Selection): number {
-  return match && isTicked ? getRank(match) + salience / 4 : salience;
+function getPriority({ salience, match, isSelected }: Selection): number {
+  return match && isSelected ? getRank(match) + salience / 4 : salience;
 }
 
 function isDuplicate(selection: Selection, earlier: Selection): boolean {
@@ -64,7 +64,9 @@ function isDuplicate(selection: Selection, earlier: Selection): boolean {
 
 function fitsEarlierRecord({ match, matches }: Selection, earlier: Selection): boolean {
   const sharedMatch = matches.find(({ place }) => place.id === earlier.match?.place.id);
-  return !!match && !!sharedMatch && getRank(match) - getRank(sharedMatch) < THRESHOLDS.rivalMargin;
+  return (
+    !!match && !!sharedMatch && getRank(match) - getRank(sharedMatch) < THRESHOLDS.ambiguityMargin
+  );
 }
 
 /** An address confirms one restaurant, and not also a partial name in the same building. */
@@ -77,10 +79,10 @@ function reusesEarlierAddress({ match }: Selection, earlier: Selection): boolean
 }
 
 function isOtherFormOfName(selection: Selection, earlier: Selection): boolean {
-  const { mention, match, matches, coreferences, isTicked } = selection;
+  const { mention, match, matches, coreferences, isSelected } = selection;
   // "Joe's Pizza" and "Joe's Coffee" share a stem, but each is the whole name of its own record.
   const isOwnRestaurant =
-    isTicked &&
+    isSelected &&
     match?.nameScore === 0 &&
     !earlier.mention.key.includes(mention.key) &&
     !matches.some(

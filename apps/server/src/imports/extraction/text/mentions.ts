@@ -1,13 +1,12 @@
 import { splitNameWords, toNameKey } from '@restaurant-list/core/names';
-import type { TaggedPlace } from '../source-text';
+import type { TaggedPlace } from '../../source-text';
+import { CUE_WEIGHTS, SOFT_BOUNDARY_WEIGHT, THRESHOLDS, type Cue } from '../weights';
 import { isMajorCity } from './city-names';
 import { findPhraseCues } from './cues';
 import type { Locality } from './localities';
 import type { ParsedText } from './parsed-text';
 import type { Phrase } from './phrases';
 import { isOverlapping, type Span } from './tokens';
-
-import { CUE_WEIGHTS, SOFT_BOUNDARY_WEIGHT, THRESHOLDS, type Cue } from './weights';
 import { getSpecificity } from './word-classes';
 import { isFunctionWord } from './word-frequency';
 

@@ -1,17 +1,15 @@
 import { toNameKey } from '@restaurant-list/core/names';
-import type { CatalogPlace } from '../../catalog/catalog-place';
-import { assignAddresses, findCoreferences } from './coreference';
+import type { CatalogPlace } from '../../../catalog/catalog-place';
+import { assignAddresses, findCoreferences } from '../text/coreference';
+import type { Mention } from '../text/mentions';
+import type { ParsedText } from '../text/parsed-text';
+import { NAME_WEIGHTS, THRESHOLDS } from '../weights';
+import { collectAreaKeys, isAreaMention } from './area-mentions';
 import { scoreMatch, type Match } from './matches';
-import type { Mention } from './mentions';
-import type { ParsedText } from './parsed-text';
 import { createPlaceProfiles, type PlaceProfile } from './place-profile';
-import { NAME_WEIGHTS, THRESHOLDS } from './weights';
-
-const LANDMARK_ENDING =
-  /(park|square|village|plaza|center|centre|avenue|street|heights|tower|terminal|museum|mall)[^aeiou]{0,3}$/;
 
 /** A mention with the records that it may name. */
-export interface Reading {
+export interface Resolution {
   mention: Mention;
   coreferences: Mention[];
   /** Best first. */
@@ -24,22 +22,16 @@ export interface Reading {
   containingNameCount: number;
 }
 
-export function createReadings(
+export function resolveMentions(
   placesByMention: Map<Mention, CatalogPlace[]>,
   parsed: ParsedText,
-): Reading[] {
+): Resolution[] {
   const mentions = [...placesByMention.keys()];
   const coreferences = findCoreferences(mentions, parsed);
   const addressesByMention = assignAddresses(mentions, coreferences, parsed);
 
   const profilesById = createPlaceProfiles([...placesByMention.values()].flat(), parsed.classify);
-
-  const areaKeys = new Set([
-    ...[...profilesById.values()].flatMap((profile) => profile.areaKeys),
-    ...parsed.localities
-      .filter(({ usage, city }) => usage !== 'passing' || city.isDistrict)
-      .map(({ key }) => key),
-  ]);
+  const areaKeys = collectAreaKeys([...profilesById.values()], parsed);
 
   return [...placesByMention].map(([mention, places]) => {
     const profiles = [...new Set(places.flatMap(({ id }) => profilesById.get(id) ?? []))];
@@ -55,7 +47,7 @@ export function createReadings(
       coreferences: coreferences.get(mention) ?? [],
       matches,
       confidentMatch: findConfidentMatch(matches),
-      isArea: isAreaName(mention, areaKeys) || isLandmark(mention, matches),
+      isArea: isAreaMention(mention, matches, areaKeys),
       containingNameCount: countContainingNames(mention, profiles),
     };
   });
@@ -74,40 +66,19 @@ function isPlausible({ identity, nameScore }: Match): boolean {
 function findConfidentMatch([best, ...others]: Match[]): Match | undefined {
   if (!best) return undefined;
   const bestKey = toNameKey(best.place.name);
-  const rivalKeys = others
+  const competingKeys = others
     .filter(
       (other) =>
         best.nameScore < THRESHOLDS.partialName &&
-        getRank(best) - getRank(other) < THRESHOLDS.rivalMargin,
+        getRank(best) - getRank(other) < THRESHOLDS.ambiguityMargin,
     )
     .map((other) => toNameKey(other.place.name))
     .filter((key) => key !== bestKey);
-  const identity = best.identity + NAME_WEIGHTS.rival * new Set(rivalKeys).size;
+  const identity = best.identity + NAME_WEIGHTS.competingName * new Set(competingKeys).size;
   return identity >= THRESHOLDS.confidentIdentity ? best : undefined;
 }
 
 function countContainingNames({ key }: Mention, profiles: PlaceProfile[]): number {
   const nameKeys = new Set(profiles.map(({ names }) => names[0]?.words.join('') ?? ''));
   return [...nameKeys].filter((nameKey) => nameKey.indexOf(key) > 'the'.length).length;
-}
-
-/** True for "Soho" and "#sohonyc". */
-function isAreaName({ key }: Mention, areaKeys: Set<string>): boolean {
-  return (
-    areaKeys.has(key) ||
-    [...key].some(
-      (_letter, index) =>
-        index > 3 && areaKeys.has(key.slice(0, index)) && areaKeys.has(key.slice(index)),
-    )
-  );
-}
-
-/** True for "Herald Square" and "@bryantparknyc", unless a restaurant has exactly that name. */
-function isLandmark({ key }: Mention, matches: Match[]): boolean {
-  return (
-    LANDMARK_ENDING.test(key) &&
-    !matches.some(
-      ({ nameScore, addressAgreement }) => nameScore === 0 || addressAgreement === 'sameBuilding',
-    )
-  );
 }

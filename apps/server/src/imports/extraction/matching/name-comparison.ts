@@ -1,11 +1,11 @@
 import { distance } from 'fastest-levenshtein';
-import { NAME_WEIGHTS } from './weights';
 import {
   classifyParts,
   getSpecificity,
   getStrongestClass,
   type WordClassifier,
-} from './word-classes';
+} from '../text/word-classes';
+import { NAME_WEIGHTS } from '../weights';
 
 const LETTERS_PER_TYPO = 6;
 const MAX_TYPO_COUNT = 2;

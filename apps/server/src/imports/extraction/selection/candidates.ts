@@ -1,8 +1,8 @@
 import type { Candidate } from '@restaurant-list/core/candidate';
-import { toCatalogDetails } from '../../catalog/catalog-place';
-import { getExcerpt } from './excerpt';
-import type { ParsedText } from './parsed-text';
-import { findRegion } from './regions';
+import { toCatalogDetails } from '../../../catalog/catalog-place';
+import { getExcerpt } from '../text/excerpt';
+import type { ParsedText } from '../text/parsed-text';
+import { findRegion } from '../text/regions';
 import type { Selection } from './selection';
 
 const MAX_ALTERNATIVE_COUNT = 10;
@@ -12,12 +12,12 @@ export function toCandidate(
   parsed: ParsedText,
   hasTimedOut: boolean,
 ): Candidate {
-  const { mention, match, matches, isTicked } = selection;
+  const { mention, match, matches, isSelected } = selection;
   return {
     rawName: mention.text,
     cityHint: getCityHint(selection, parsed),
     match: match ? toCatalogDetails(match.place) : null,
-    selected: isTicked,
+    selected: isSelected,
     alternatives: matches
       .filter((other) => other !== match)
       .slice(0, MAX_ALTERNATIVE_COUNT)

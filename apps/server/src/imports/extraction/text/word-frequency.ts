@@ -11,7 +11,10 @@ const MAX_FUNCTION_WORD_RANK = 400;
 const MAX_COMMON_WORD_RANK = 1000;
 const UNLISTED_WORD_RANK = 100_000;
 
-const ENGLISH_RANKS = new Map(SPOKEN_ENGLISH.map(({ word }, index) => [word, index + 1]));
+const ENGLISH_RANKS = new Map(
+  SPOKEN_ENGLISH.map(({ word }, index) => [word.toLowerCase(), index + 1]),
+);
+const ENGLISH_SPELLINGS = new Set(SPOKEN_ENGLISH.map(({ word }) => word));
 const ENGLISH_STOP_WORDS = new Set(STOP_WORDS_BY_LANGUAGE.en);
 const FOREIGN_STOP_WORDS = new Set(
   ['fr', 'es', 'de', 'it', 'pt', 'nl', 'ja', 'zh', 'ko']
@@ -28,7 +31,7 @@ export function isFunctionWord(key: string): boolean {
 
 /** True for a word that is normally written in lower case. */
 export function isDictionaryWord(key: string): boolean {
-  return ENGLISH_RANKS.has(key) || isFunctionWord(key);
+  return ENGLISH_SPELLINGS.has(key) || isFunctionWord(key);
 }
 
 /** From 0 for the hundred most frequent words to 1 for a word that is in no list. */
@@ -41,8 +44,7 @@ export function getWordRarity(key: string): number {
 }
 
 function getEnglishRank(key: string): number {
-  const capitalised = key.charAt(0).toUpperCase() + key.slice(1);
-  return ENGLISH_RANKS.get(key) ?? ENGLISH_RANKS.get(capitalised) ?? UNLISTED_WORD_RANK;
+  return ENGLISH_RANKS.get(key) ?? UNLISTED_WORD_RANK;
 }
 
 export function isCommonWord(key: string): boolean {

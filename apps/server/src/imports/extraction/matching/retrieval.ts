@@ -1,11 +1,11 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
-import type { CatalogPlace } from '../../catalog/catalog-place';
-import type { Database } from '../../database/connection';
-import { isStronglyCued, type Mention } from './mentions';
-import type { ParsedText } from './parsed-text';
+import type { CatalogPlace } from '../../../catalog/catalog-place';
+import type { Database } from '../../../database/connection';
+import { isStronglyCued, type Mention } from '../text/mentions';
+import type { ParsedText } from '../text/parsed-text';
+import { getStems, getWordOffsets, MIN_STEM_BYTES } from '../text/stems';
+import { CUE_WEIGHTS } from '../weights';
 import { lookUpPlaces, type Lookup } from './place-lookup';
-import { getStems, getWordOffsets, MIN_STEM_BYTES } from './stems';
-import { CUE_WEIGHTS } from './weights';
 
 const MAX_REGION_COUNT = 3;
 const MAX_HOUSE_NUMBER_COUNT = 60;

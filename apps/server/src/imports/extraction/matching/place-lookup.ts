@@ -1,10 +1,10 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
 import { sql } from 'kysely';
-import { CATALOG_PLACE_COLUMNS, type CatalogPlace } from '../../catalog/catalog-place';
-import { getCellsAround } from '../../catalog/cells';
-import { truncateTerm } from '../../catalog/search-terms';
-import type { Database } from '../../database/connection';
-import { REGION_RADIUS_METERS } from './regions';
+import { CATALOG_PLACE_COLUMNS, type CatalogPlace } from '../../../catalog/catalog-place';
+import { getCellsAround } from '../../../catalog/cells';
+import { truncateTerm } from '../../../catalog/search-terms';
+import type { Database } from '../../../database/connection';
+import { REGION_RADIUS_METERS } from '../text/regions';
 
 /** These bound the cost of one lookup, whatever the size of the dataset. */
 const MAX_ENTRIES_PER_CELL = 300;

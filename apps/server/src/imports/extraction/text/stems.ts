@@ -1,5 +1,4 @@
 import type { Mention } from './mentions';
-
 import type { ParsedText } from './parsed-text';
 import { classifyParts } from './word-classes';
 

@@ -1,6 +1,5 @@
 import type { StreetAddress } from './addresses';
 import { isStronglyCued, type Mention } from './mentions';
-
 import type { ParsedText } from './parsed-text';
 import { getStems } from './stems';
 import { classifyParts } from './word-classes';
