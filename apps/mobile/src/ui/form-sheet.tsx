@@ -1,33 +1,76 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Dialog } from './dialog';
+import { StyleSheet, View } from 'react-native';
+import { Button } from './button';
 import { Sheet } from './sheet';
+import { Text } from './text';
+import { spacing } from './theme';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  actionLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
 
 interface FormSheetProps {
   title: string;
   hasUnsavedText?: boolean;
+  /** Replaces the form. A Dialog would be a nested Modal, and iOS cannot dismiss both at once. */
+  confirmation?: Confirmation;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A sheet that asks before it discards typed text, and hides while another screen is on top. */
-export function FormSheet({ title, hasUnsavedText, onClose, children }: FormSheetProps) {
+export function FormSheet({
+  title,
+  hasUnsavedText,
+  confirmation,
+  onClose,
+  children,
+}: FormSheetProps) {
   const isFocused = useIsFocused();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [discardConfirmation, setDiscardConfirmation] = useState<Confirmation>();
   // An open Modal would cover a pushed route such as the Paywall.
   if (!isFocused) return null;
 
-  return (
-    <Sheet title={title} onClose={hasUnsavedText ? () => setIsConfirmingDiscard(true) : onClose}>
+  const confirmDiscard = () =>
+    setDiscardConfirmation({
+      title: 'Discard changes?',
+      message: "What you typed hasn't been saved.",
+      actionLabel: 'Discard',
+      onConfirm: onClose,
+      onCancel: () => setDiscardConfirmation(undefined),
+    });
+
+  const activeConfirmation = confirmation ?? discardConfirmation;
+  return activeConfirmation ? (
+    <Sheet title={activeConfirmation.title} onClose={activeConfirmation.onCancel}>
+      <ConfirmationContent {...activeConfirmation} />
+    </Sheet>
+  ) : (
+    <Sheet title={title} onClose={hasUnsavedText ? confirmDiscard : onClose}>
       {children}
-      {isConfirmingDiscard && (
-        <Dialog
-          title="Discard changes?"
-          message="What you typed hasn't been saved."
-          actions={[{ label: 'Discard', variant: 'destructive', onPress: onClose }]}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </Sheet>
   );
 }
+
+function ConfirmationContent({ message, actionLabel, onConfirm, onCancel }: Confirmation) {
+  return (
+    <>
+      <Text role="alert" color="secondaryText">
+        {message}
+      </Text>
+      <View style={styles.buttons}>
+        <Button label={actionLabel} variant="destructive" onPress={onConfirm} />
+        <Button label="Cancel" variant="plain" onPress={onCancel} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm },
+});

@@ -5,7 +5,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useSyncEngine } from '../../data/account-provider';
 import { ActionRow } from '../../ui/action-row';
-import { Dialog } from '../../ui/dialog';
 import { IconButton } from '../../ui/icon-button';
 import { Section } from '../../ui/section';
 import { ListFormSheet, type ListFormValues } from './list-form-sheet';
@@ -41,11 +40,20 @@ function EditListSheet({ list, onClose }: { list: List; onClose: () => void }) {
     router.dismissTo('/my-lists');
   }
 
+  const deleteConfirmation = {
+    title: 'Delete this list?',
+    message: 'Your places stay saved. Anyone you shared it with loses the list.',
+    actionLabel: 'Delete',
+    onConfirm: deleteList,
+    onCancel: () => setIsConfirmingDelete(false),
+  };
+
   return (
     <ListFormSheet
       title="Edit list"
       submitLabel="Save"
       defaultValues={{ name: list.name, emoji: list.emoji }}
+      confirmation={isConfirmingDelete ? deleteConfirmation : undefined}
       onSubmit={updateList}
       onClose={onClose}
     >
@@ -57,14 +65,6 @@ function EditListSheet({ list, onClose }: { list: List; onClose: () => void }) {
           onPress={() => setIsConfirmingDelete(true)}
         />
       </Section>
-      {isConfirmingDelete && (
-        <Dialog
-          title="Delete this list?"
-          message="Your places stay saved. Anyone you shared it with loses the list."
-          actions={[{ label: 'Delete', variant: 'destructive', onPress: deleteList }]}
-          onCancel={() => setIsConfirmingDelete(false)}
-        />
-      )}
     </ListFormSheet>
   );
 }

@@ -35,7 +35,8 @@ export function ListChoiceSheet({
             onPress={() => onChoose(list.id)}
           />
         ))}
-        <NewListRow onCreated={onChoose} />
+        {/* A single choice closes this sheet, and iOS cannot dismiss two Modals at once. */}
+        <NewListRow onCreated={isListChecked ? onChoose : undefined} />
       </Section>
     </FormSheet>
   );

@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 import { Button } from '../../ui/button';
-import { FormSheet } from '../../ui/form-sheet';
+import { FormSheet, type Confirmation } from '../../ui/form-sheet';
 import { FormTextField } from '../../ui/form-text-field';
 import { spacing } from '../../ui/theme';
 import { EmojiSuggestions } from './emoji-suggestions';
@@ -17,6 +17,7 @@ interface ListFormSheetProps {
   title: string;
   submitLabel: string;
   defaultValues: ListFormValues;
+  confirmation?: Confirmation;
   onSubmit: (values: ListFormValues) => void;
   onClose: () => void;
   /** Further fields, above the submit button. */
@@ -27,6 +28,7 @@ export function ListFormSheet({
   title,
   submitLabel,
   defaultValues,
+  confirmation,
   onSubmit,
   onClose,
   children,
@@ -43,7 +45,12 @@ export function ListFormSheet({
     })();
 
   return (
-    <FormSheet title={title} hasUnsavedText={formState.dirtyFields.name} onClose={onClose}>
+    <FormSheet
+      title={title}
+      confirmation={confirmation}
+      hasUnsavedText={formState.dirtyFields.name}
+      onClose={onClose}
+    >
       <View style={styles.fields}>
         <View style={styles.emojiField}>
           <FormTextField

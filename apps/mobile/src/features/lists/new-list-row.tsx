@@ -4,7 +4,7 @@ import { ListGlyph } from './list-emoji';
 import { NewListSheet, useNewListSheet } from './new-list-sheet';
 
 /** The last row of a choice of lists. */
-export function NewListRow({ onCreated }: { onCreated: (listId: string) => void }) {
+export function NewListRow({ onCreated }: { onCreated?: (listId: string) => void }) {
   const { isOpen, openSheet, closeSheet } = useNewListSheet();
   return (
     <>

@@ -16,8 +16,8 @@ export const CARD_COLORS = {
 // A headline's font size shrinks with its length, from a count down to a long restaurant name.
 const HEADLINE_SIZES = [
   { maxLength: 3, fontSize: 104 },
-  { maxLength: 6, fontSize: 60 },
-  { maxLength: 10, fontSize: 42 },
+  { maxLength: 6, fontSize: 56 },
+  { maxLength: 10, fontSize: 40 },
   { maxLength: 30, fontSize: 32 },
 ];
 const MIN_HEADLINE_SIZE = 24;

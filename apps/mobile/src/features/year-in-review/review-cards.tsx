@@ -6,9 +6,7 @@ import { spacing } from '../../ui/theme';
 import { formatRating } from '../visits/rating-stars';
 import { formatMonth, MonthChart } from './month-chart';
 import { RankingChart } from './ranking-chart';
-import { ReviewCard } from './review-card';
-
-const MAX_BADGE_COUNT = 20;
+import { ReviewCard, useIsLargeCard } from './review-card';
 
 export const REVIEW_CARDS = [
   VisitsCard,
@@ -99,6 +97,7 @@ function NeighbourhoodCard({ year, neighbourhoods }: YearReview) {
 }
 
 function NewPlacesCard({ year, newPlaces, visitedPlaces }: YearReview) {
+  const badgeCount = useIsLargeCard() ? 25 : 8;
   const newPlaceSet = new Set(newPlaces);
   const triedCount = visitedPlaces.filter(({ place }) => newPlaceSet.has(place)).length;
   return (
@@ -114,7 +113,7 @@ function NewPlacesCard({ year, newPlaces, visitedPlaces }: YearReview) {
       }
     >
       <View style={styles.badges}>
-        {newPlaces.slice(0, MAX_BADGE_COUNT).map((place) => (
+        {newPlaces.slice(0, badgeCount).map((place) => (
           <CuisineIcon key={place.providerPlaceId} cuisine={place.cuisine} size={48} />
         ))}
       </View>
