@@ -2,7 +2,7 @@ import { MAX_SCREENSHOT_COUNT } from '@restaurant-list/core/import-job';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-export const SCREENSHOT_HINT = `Pick, paste or drop up to ${MAX_SCREENSHOT_COUNT} as one import`;
+export const SCREENSHOT_HINT = `Pick, paste or drop up to ${MAX_SCREENSHOT_COUNT} together`;
 
 /** Resolves to no images when the user cancels. */
 export function pickScreenshots(): Promise<Blob[]> {

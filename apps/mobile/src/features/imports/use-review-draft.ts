@@ -1,26 +1,56 @@
-import { candidateSchema, type Candidate } from '@restaurant-list/core/candidate';
+import { replaceMatch, type Candidate } from '@restaurant-list/core/candidate';
 import type { ImportJob } from '@restaurant-list/core/import-job';
+import { placeDetailsSchema } from '@restaurant-list/core/place';
 import { useState } from 'react';
 import { z } from 'zod';
 import { useUser } from '../../data/collection-hooks';
 import { defineAccountValue } from '../../data/storage';
 
-const draftSchema = z.object({ jobId: z.string(), candidates: z.array(candidateSchema) });
+const changeSchema = z.object({
+  index: z.int(),
+  selected: z.boolean(),
+  /** Null when the user kept the server's match. */
+  place: placeDetailsSchema.nullable(),
+});
+type Change = z.infer<typeof changeSchema>;
 
 // Only the latest edited review is stored. An older one reopens with the server's matches.
-const storedDraft = defineAccountValue('reviewDraft', draftSchema);
+const storedDraft = defineAccountValue(
+  'reviewDraft',
+  z.object({ jobId: z.string(), changes: z.array(changeSchema) }),
+);
 
 /** Holds the job's candidates with the user's ticks and corrections, also across a restart. */
 export function useReviewDraft(job: ImportJob): [Candidate[], (candidates: Candidate[]) => void] {
   const userId = useUser().id;
   const [candidates, setCandidates] = useState(() => {
     const draft = storedDraft(userId).load();
-    return draft?.jobId === job.id ? draft.candidates : job.candidates;
+    return draft?.jobId === job.id ? applyChanges(job.candidates, draft.changes) : job.candidates;
   });
 
   function saveCandidates(nextCandidates: Candidate[]) {
     setCandidates(nextCandidates);
-    storedDraft(userId).save({ jobId: job.id, candidates: nextCandidates });
+    storedDraft(userId).save({
+      jobId: job.id,
+      changes: getChanges(job.candidates, nextCandidates),
+    });
   }
   return [candidates, saveCandidates];
+}
+
+function getChanges(originals: Candidate[], candidates: Candidate[]): Change[] {
+  return candidates.flatMap(({ selected, match }, index) => {
+    const place = match === originals[index]?.match ? null : match;
+    return place || selected !== originals[index]?.selected ? [{ index, selected, place }] : [];
+  });
+}
+
+function applyChanges(originals: Candidate[], changes: Change[]): Candidate[] {
+  const changesByIndex = new Map(changes.map((change) => [change.index, change]));
+  return originals.map((candidate, index) => {
+    const change = changesByIndex.get(index);
+    if (!change) return candidate;
+    const { place, selected } = change;
+    return { ...(place ? replaceMatch(candidate, place) : candidate), selected };
+  });
 }
