@@ -45,26 +45,26 @@ export function findElements(root: AnyNode, selector: string): Element[] {
 
 /** Returns what a reader sees in `nodes`: a line for each block, and "# " before each heading. */
 export function getVisibleText(nodes: AnyNode[]): string {
-  return renderNodes(nodes)
-    .split('\n')
-    .map(collapseWhitespace)
+  const chunks: string[] = [];
+  for (const node of nodes) appendText(chunks, node, '\n');
+  const lines = chunks.join('').split('\n').map(collapseWhitespace);
+  return lines
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();
 }
 
-function renderNodes(nodes: AnyNode[]): string {
-  return nodes.map(renderNode).join('');
-}
+/** `lineBreak` is a space inside a heading, which stays on one line. */
+function appendText(chunks: string[], node: AnyNode, lineBreak: string): void {
+  if (isText(node)) chunks.push(node.data.replace(/[^\S ]+/g, ' '));
+  if (!isTag(node) || NON_CONTENT_TAG.test(node.name)) return;
 
-function renderNode(node: AnyNode): string {
-  if (isText(node)) return node.data.replace(/\s+/g, ' ');
-  if (!isTag(node) || NON_CONTENT_TAG.test(node.name)) return '';
-  if (node.name === 'br') return '\n';
-
-  const text = renderNodes(node.children);
-  if (HEADING_TAG.test(node.name)) return `\n# ${text.replaceAll('\n', ' ')}\n`;
-  return BLOCK_TAG.test(node.name) ? `\n${text}\n` : text;
+  const isHeading = HEADING_TAG.test(node.name);
+  const isBlock = isHeading || BLOCK_TAG.test(node.name);
+  if (isBlock || node.name === 'br') chunks.push(lineBreak);
+  if (isHeading) chunks.push('# ');
+  for (const child of node.children) appendText(chunks, child, isHeading ? ' ' : lineBreak);
+  if (isBlock) chunks.push(lineBreak);
 }
 
 function collapseWhitespace(line: string): string {
