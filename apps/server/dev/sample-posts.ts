@@ -54,11 +54,11 @@ export const samplePosts: SampleSite = {
     {
       description: 'A caption',
       input:
-        "Weekend in New York: pastrami at Katz's Delicatessen, a slice from Joe's Pizza and dinner at Via Carota.",
+        "Weekend in New York: pastrami at Katz's Delicatessen, a cookie from Levain Bakery and dinner at Via Carota.",
     },
     {
       description: 'A message from a friend',
-      input: "When you're in London you have to try Dishoom, then get coffee at Monmouth Coffee.",
+      input: "When you're in London you have to try Padella, then get coffee at Monmouth Coffee.",
     },
     { description: 'An Instagram post', input: SAMPLE_POST_URLS.instagram },
     { description: 'A TikTok video with a tagged place', input: SAMPLE_POST_URLS.tiktok },
