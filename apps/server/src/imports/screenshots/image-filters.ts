@@ -1,4 +1,4 @@
-import sharp, { type Raw } from 'sharp';
+import sharp, { type Raw, type Region } from 'sharp';
 import type { Bbox } from 'tesseract.js';
 
 /** The width of a phone screenshot, at which body text has the size that Tesseract reads best. */
@@ -29,9 +29,11 @@ export async function decodeImage(bytes: Uint8Array): Promise<DecodedImage> {
 /** Inverts a dark theme, each line of which Tesseract would otherwise read twice. */
 export function convertToGreyscale(
   { pixels, raw }: DecodedImage,
+  section: Region,
   isDarkTheme: boolean,
 ): Promise<Buffer> {
   return sharp(pixels, { raw })
+    .extract(section)
     .negate(isDarkTheme)
     .toColourspace('b-w')
     .png({ compressionLevel: 1 })

@@ -17,12 +17,8 @@ export async function startOcrEngine() {
   for (const worker of await startWorkers()) scheduler.addWorker(worker);
 
   return {
-    async recognizeLines(
-      image: Buffer,
-      mode: Tesseract.PSM,
-      rectangle?: Tesseract.Rectangle,
-    ): Promise<Tesseract.Line[]> {
-      const options = { rectangle, tessedit_pageseg_mode: mode };
+    async recognizeLines(image: Buffer, mode: Tesseract.PSM): Promise<Tesseract.Line[]> {
+      const options = { rotateAuto: false, tessedit_pageseg_mode: mode };
       const output = { text: false, blocks: true };
       const { data } = await scheduler.addJob('recognize', image, options, output);
       return (data.blocks ?? []).flatMap((block) => block.paragraphs).flatMap(({ lines }) => lines);

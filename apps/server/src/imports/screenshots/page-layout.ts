@@ -1,4 +1,4 @@
-import type { Rectangle } from 'tesseract.js';
+import type { Region } from 'sharp';
 import type { DecodedImage } from './image-filters';
 
 const MIN_LINE_COUNT_TO_SPLIT = 16;
@@ -7,7 +7,7 @@ const MAX_DARK_LEVEL = 100;
 export interface PageLayout {
   isDarkTheme: boolean;
   /** The whole image, or two parts with as many lines of text each, to read in parallel. */
-  sections: Rectangle[];
+  sections: Region[];
 }
 
 /** Reads the layout from the rows of one colour, which are the gaps between lines of text. */

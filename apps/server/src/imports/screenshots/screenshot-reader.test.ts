@@ -40,7 +40,8 @@ test('reads a long list, which is split between the workers, in order', async ()
   const text = Array.from({ length: 17 }, (_item, index) => `Table ${index + 20} is free`).join(
     '\n',
   );
-  expect(await readText(text)).toBe(text);
+  // On grey, the passes for white text cannot make up for a misread section.
+  expect(await readText(text, 'silver')).toBe(text);
 });
 
 test('removes the labels and the username around a post', async () => {

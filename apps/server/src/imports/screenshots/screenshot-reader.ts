@@ -72,9 +72,12 @@ async function readScreenshot(engine: OcrEngine, bytes: Uint8Array): Promise<str
 
 async function readPlainText(engine: OcrEngine, image: DecodedImage): Promise<TextLine[]> {
   const { isDarkTheme, sections } = detectPageLayout(image);
-  const greyscale = await convertToGreyscale(image, isDarkTheme);
+  // Each section is cropped here, because Tesseract misreads lines under its `rectangle` option.
   const lines = await Promise.all(
-    sections.map((section) => engine.recognizeLines(greyscale, Tesseract.PSM.AUTO, section)),
+    sections.map(async (section) => {
+      const greyscale = await convertToGreyscale(image, section, isDarkTheme);
+      return toTextLines(await engine.recognizeLines(greyscale, Tesseract.PSM.AUTO), section.top);
+    }),
   );
-  return toTextLines(lines.flat());
+  return lines.flat();
 }

@@ -16,13 +16,13 @@ export interface TextLine {
 }
 
 /** Drops the lines that Tesseract finds in photos, and turns misread emoji into bullets. */
-export function toTextLines(lines: Line[]): TextLine[] {
+export function toTextLines(lines: Line[], offsetY = 0): TextLine[] {
   return lines
-    .map(toTextLine)
+    .map((line) => toTextLine(line, offsetY))
     .filter(({ text, confidence }) => confidence >= MIN_LINE_CONFIDENCE && /\p{L}{2}/u.test(text));
 }
 
-function toTextLine({ words, bbox }: Line): TextLine {
+function toTextLine({ words, bbox }: Line, offsetY: number): TextLine {
   const letterCount = words.reduce((sum, word) => sum + countLetters(word.text), 0);
   const weightedConfidence = words.reduce(
     (sum, word) => sum + word.confidence * countLetters(word.text),
@@ -36,7 +36,7 @@ function toTextLine({ words, bbox }: Line): TextLine {
   const firstBox = words[0]?.bbox ?? bbox;
   return {
     text,
-    box: bbox,
+    box: { ...bbox, y0: bbox.y0 + offsetY, y1: bbox.y1 + offsetY },
     firstWordWidth: firstBox.x1 - firstBox.x0,
     confidence: weightedConfidence / Math.max(letterCount, 1),
   };
