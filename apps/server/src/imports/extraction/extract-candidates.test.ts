@@ -60,6 +60,7 @@ describe('ways to name a restaurant', () => {
     ['a handle with spaces', 'come with me to @Kumoya Ramen it was great', ['kumoya']],
     ['a hashtag', 'What a night #trattoriazaffiro #londonfood', ['zaffiro']],
     ['a numbered list', '1. Velouria\n2. Kumoya Ramen', ['velouria-london', 'kumoya']],
+    ['a list on one line', 'top two 1. velouria 2. kumoya ramen', ['velouria-london', 'kumoya']],
     ['prose', 'We ate at Kumoya and then tried Pellam & Daughters.', ['kumoya', 'pellam']],
     ['lower case', 'you have to go to trattoria zaffiro its so good', ['zaffiro']],
     ['styled letters', '📍 𝐊𝐮𝐦𝐨𝐲𝐚 𝐑𝐚𝐦𝐞𝐧', ['kumoya']],

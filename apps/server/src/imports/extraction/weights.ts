@@ -95,7 +95,7 @@ export const LOCATION_WEIGHTS = {
   atTaggedPosition: 2,
   outsideRegions: -4,
   /** Replaces `outsideRegions` when the text names no city. */
-  farFromUser: -1.9,
+  farFromUser: -1.45,
   outsideOwnLocality: -2.2,
   localitySuffix: 0.4,
   insideOwnLocality: 0.4,

@@ -8,7 +8,7 @@ import type { WordClassifier } from '../text/word-classes';
 import { NAME_WEIGHTS } from '../weights';
 
 /** What follows is usually a branch, a host or a second business: "Fushimi at Times Square". */
-const NAME_TAIL = /( (&|and|at|by|of|[-–—]) |[(（,]).*/i;
+const NAME_TAIL = /( (&|and|at|by|of|[-–—]) |[(（,])[^/]*$/i;
 
 /** A record in the forms that are compared with the text. */
 export interface PlaceProfile {

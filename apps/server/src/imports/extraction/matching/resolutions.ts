@@ -1,8 +1,10 @@
+import { getDistanceMeters } from '@restaurant-list/core/geo';
 import { toNameKey } from '@restaurant-list/core/names';
 import type { CatalogPlace } from '../../../catalog/catalog-place';
 import { assignAddresses, findCoreferences } from '../text/coreference';
 import type { Mention } from '../text/mentions';
 import type { ParsedText } from '../text/parsed-text';
+import { REGION_RADIUS_METERS } from '../text/regions';
 import { NAME_WEIGHTS, THRESHOLDS } from '../weights';
 import { collectAreaKeys, isAreaMention } from './area-mentions';
 import { scoreMatch, type Match } from './matches';
@@ -64,7 +66,7 @@ function isPlausible({ identity, nameScore }: Match): boolean {
 
 /** A partial name is not trusted when it fits several differently named records equally well. */
 function findConfidentMatch([best, ...others]: Match[]): Match | undefined {
-  if (!best) return undefined;
+  if (!best || others.some((other) => isEquallyDistantNamesake(best, other))) return undefined;
   const bestKey = toNameKey(best.place.name);
   const competingKeys = others
     .filter(
@@ -81,4 +83,13 @@ function findConfidentMatch([best, ...others]: Match[]): Match | undefined {
 function countContainingNames({ key }: Mention, profiles: PlaceProfile[]): number {
   const nameKeys = new Set(profiles.map(({ names }) => names[0]?.words.join('') ?? ''));
   return [...nameKeys].filter((nameKey) => nameKey.indexOf(key) > 'the'.length).length;
+}
+
+/** Outside the expected region, nothing chooses between namesakes in different cities. */
+function isEquallyDistantNamesake(best: Match, other: Match): boolean {
+  return (
+    best.regionScore < 0 &&
+    other.identity >= best.identity &&
+    getDistanceMeters(best.place, other.place) > REGION_RADIUS_METERS
+  );
 }

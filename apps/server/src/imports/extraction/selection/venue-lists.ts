@@ -18,7 +18,7 @@ export function findListedMentions(resolutions: Resolution[], hasMarkedVenue: bo
   const lines = findItems(resolutions, {
     cue: 'listItem',
     minMatchCount: hasMarkedVenue ? 3 : 2,
-    minMatchShare: 0.35,
+    minMatchShare: hasMarkedVenue ? 0.45 : 0.35,
   });
   const names = findItems(resolutions, { cue: 'properName', minMatchCount: 2, minMatchShare: 0.5 });
   return {

@@ -43,6 +43,7 @@ export function findMentions(parsed: ParsedText, authorHandle = ''): Mention[] {
   return [
     ...parsed.taggedPlaces.map(toTaggedMention),
     ...parsed.phrases
+      .filter(({ first }) => first.kind !== 'hashtag' || parsed.isAboutFood)
       .filter((phrase) => hasNameShape(phrase) && !isLocation(phrase, parsed))
       .flatMap((phrase) => toMention(phrase, parsed, authorKey) ?? []),
   ]

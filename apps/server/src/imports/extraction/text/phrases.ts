@@ -88,7 +88,7 @@ function getRightBoundary(last: Token, next: Token | undefined): Boundary {
 
 function getBoundary(inside: Token, outside: Token): Boundary {
   if (inside.casing !== outside.casing) return outside.casing === 'lower' ? 'hard' : 'soft';
-  if (isFunctionWord(outside.key)) return 'soft';
+  if (isFunctionWord(outside.key) && classifyWord(outside.key) !== 'descriptor') return 'soft';
   if (outside.casing === 'lower') return isCommonWord(outside.key) ? 'soft' : 'none';
 
   const isTouching = inside.end === outside.start || outside.end === inside.start;

@@ -36,9 +36,15 @@ export interface Token extends Span {
 
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
+  let nextItemNumber = 1;
   function addToken(tokenText: string, start: number, kind: Token['kind']): void {
     const previous = tokens.at(-1);
     const separator = previous ? text.slice(previous.end, start) : `\n${text.slice(0, start)}`;
+    // In a list on one line, the "2." of "1. Lilia 2. Semma" is not the end of a name.
+    const isItemNumber = ['.', ')'].some((mark) =>
+      text.startsWith(`${nextItemNumber}${mark} `, start),
+    );
+    if (isItemNumber) nextItemNumber++;
     tokens.push({
       text: tokenText,
       key: toNameKey(tokenText),
@@ -48,7 +54,8 @@ export function tokenizeText(text: string): Token[] {
       casing: getCasing(tokenText),
       // The end of a long separator has every cue, and keeps the patterns that read it fast.
       separator: separator.slice(-40),
-      startsPhrase: !previous || kind !== 'word' || !continuesPhrase(previous, separator),
+      startsPhrase:
+        !previous || kind !== 'word' || isItemNumber || !continuesPhrase(previous, separator),
     });
   }
 
