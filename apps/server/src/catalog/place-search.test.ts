@@ -133,6 +133,14 @@ test.each(['snack monster berlin', 'snack monster in Berlino', 'snack monstr ber
   },
 );
 
+test('a nearby name that ends with a city outranks a match in that city', async () => {
+  await seedCatalog(server, [
+    { name: 'Imbiss Berlin', lat: 48.88, lng: 2.37 },
+    { name: 'Imbiss', ...BERLIN },
+  ]);
+  expect((await findFirstResult('imbiss berlin', PARIS)).name).toBe('Imbiss Berlin');
+});
+
 test('naming the city that the user is in finds the branch nearest to the user', async () => {
   const result = await findFirstResult('snack monster berlin', { lat: 52.59, lng: 13.4 });
   expect(result.id).toBe('test:berlin-north');

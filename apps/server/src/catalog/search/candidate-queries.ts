@@ -17,6 +17,8 @@ const BEST_ROWS = `
   order by abs(length(name_key) - scan."keyLength") > 1, ${COSINE_OF_DISTANCE} desc
   limit scan."rowLimit"`;
 
+// The planner can see neither parameter's value, so it reuses one plan. Planning would take
+// longer than most searches.
 const FIND_CANDIDATES_SQL = `
   with scan as (
     select *, sin(radians(lat)) as sin_lat, cos(radians(lat)) as cos_lat
@@ -49,27 +51,24 @@ const FIND_CANDIDATES_SQL = `
       ${BEST_ROWS}
     ) worldwide
     where scan.cells is null
+    union all
+    (select place_row_id from catalog_terms
+      where cell = any ((select $2::integer[])::integer[]) order by cell limit 1)
   ))`;
 
-/** Runs all of `scans` in one round trip. It uses the driver, as Kysely cannot prepare a statement. */
+/**
+ * Runs all of `scans` in one round trip, and adds any one place in `sampledCells`, which shows
+ * whether those cells have places. It uses the driver, because Kysely cannot prepare a statement.
+ */
 export async function findCandidates(
   pool: pg.Pool,
   scans: IndexScan[],
+  sampledCells: number[],
 ): Promise<SearchCandidate[]> {
-  if (scans.length === 0) return [];
   const { rows } = await pool.query<SearchCandidate>({
     name: 'find-search-candidates',
     text: FIND_CANDIDATES_SQL,
-    values: [JSON.stringify(scans)],
+    values: [JSON.stringify(scans), sampledCells],
   });
   return rows;
-}
-
-export async function hasPlacesInCells(pool: pg.Pool, cells: number[]): Promise<boolean> {
-  const { rows } = await pool.query({
-    name: 'find-occupied-cell',
-    text: 'select cell from catalog_terms where cell = any ($1) order by cell limit 1',
-    values: [cells],
-  });
-  return rows.length > 0;
 }
