@@ -16,6 +16,7 @@ import { registerBillingRoutes } from './billing/routes';
 import { registerCatalogRoutes } from './catalog/routes';
 import { registerExportRoutes } from './exports/routes';
 import type { Api } from './http/api';
+import { registerCompression } from './http/compression';
 import { handleError } from './http/errors';
 import { createRateLimiters } from './http/rate-limiter';
 import { registerSecurityHeaders } from './http/security-headers';
@@ -52,6 +53,7 @@ export async function createServer(services: Services): Promise<Api> {
 }
 
 async function registerApi(api: Api, context: Context): Promise<void> {
+  await registerCompression(api);
   requireSessions(api, context);
   registerSystemRoutes(api, context);
   registerAuthRoutes(api, context);

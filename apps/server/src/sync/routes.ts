@@ -1,4 +1,3 @@
-import fastifyCompress from '@fastify/compress';
 import { ApiError } from '@restaurant-list/core/api-error';
 import {
   MAX_SYNC_REQUEST_BYTES,
@@ -13,24 +12,11 @@ import type { Context } from '../services';
 import { pullChanges } from './pull';
 import { pushMutations, type PushContext } from './push';
 
-const MIN_COMPRESSED_RESPONSE_BYTES = 16 * 1024;
-
 const protocolSchema = syncRequestSchema.pick({ protocolVersion: true });
 
 type SyncContext = PushContext & Pick<Context, 'rateLimiters'>;
 
 export function registerSyncRoutes(api: Api, context: SyncContext): void {
-  api.register(async (compressedApi: Api) => {
-    await compressedApi.register(fastifyCompress, {
-      encodings: ['gzip'],
-      threshold: MIN_COMPRESSED_RESPONSE_BYTES,
-      globalDecompression: false,
-    });
-    registerSyncRoute(compressedApi, context);
-  });
-}
-
-function registerSyncRoute(api: Api, context: SyncContext): void {
   const { database, clock, rateLimiters } = context;
   const limiter = rateLimiters.createRequestLimiter({
     name: 'sync',
