@@ -6,6 +6,17 @@ import type { Tables } from './tables';
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/** For a pool that serves requests, where stuck queries would otherwise take every connection. */
+export const REQUEST_TIMEOUTS: pg.PoolConfig = {
+  lock_timeout: 5000,
+  statement_timeout: 10_000,
+  // Frees the locks of an instance that lost its network in the middle of a transaction.
+  idle_in_transaction_session_timeout: 10_000,
+  // Detects a silently dropped connection, which the driver then closes only in pipeline mode.
+  query_timeout: 15_000,
+  pipeline: true,
+};
+
 /** The query builder. A transaction is one too, so a query function accepts either. */
 export type Database = Kysely<Tables>;
 
@@ -22,12 +33,16 @@ typeParsers.setTypeParser(pg.types.builtins.DATE, String);
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 
 /** Opens a pool on `databaseUrl`, or throws a SetupError whose `cause` is the driver's error. */
-export async function connectDatabase(databaseUrl: string): Promise<DatabaseConnection> {
+export async function connectDatabase(
+  databaseUrl: string,
+  timeouts?: pg.PoolConfig,
+): Promise<DatabaseConnection> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,
+    ...timeouts,
   });
   // A lost connection rejects its query and leaves the pool. Unhandled, it would end the process.
   pool.on('error', ignoreError);
