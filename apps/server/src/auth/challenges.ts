@@ -50,3 +50,7 @@ export async function consumeChallenge(
 export async function deleteChallenge(database: Database, email: string): Promise<void> {
   await database.deleteFrom('authChallenges').where('email', '=', email).execute();
 }
+
+export async function deleteExpiredChallenges(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('authChallenges').where('expiresAt', '<=', now).execute();
+}

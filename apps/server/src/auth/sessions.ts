@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@restaurant-list/core/time';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../database/connection';
 
 export const SESSION_LIFETIME_MS = 365 * DAY_MS;
@@ -61,12 +62,21 @@ export async function deleteSession(database: Database, session: Session): Promi
   await database.deleteFrom('sessions').where('id', '=', session.id).execute();
 }
 
+export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('sessions').where(isExpired(now)).execute();
+}
+
 function selectActiveSessions(database: Database, now: Date) {
   return database
     .selectFrom('sessions')
     .select(['id', 'userId', 'lastUsedAt'])
-    .where('createdAt', '>', new Date(now.getTime() - SESSION_LIFETIME_MS))
-    .where('lastUsedAt', '>', new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS));
+    .where(({ not }) => not(isExpired(now)));
+}
+
+function isExpired(now: Date): Expression<SqlBool> {
+  const creationCutoff = new Date(now.getTime() - SESSION_LIFETIME_MS);
+  const idleCutoff = new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS);
+  return sql`(created_at <= ${creationCutoff} or last_used_at <= ${idleCutoff})`;
 }
 
 function hashToken(token: string): Buffer {

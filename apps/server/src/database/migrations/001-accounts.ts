@@ -19,6 +19,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       attempt_count integer not null,
       expires_at timestamptz not null
     );
+    create index on auth_challenges (expires_at);
 
     create table sessions (
       id uuid primary key default gen_random_uuid(),
@@ -28,6 +29,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       last_used_at timestamptz not null
     );
     create index on sessions (user_id);
+    create index on sessions (created_at);
+    create index on sessions (last_used_at);
 
     -- The columns are rate-limiter-flexible's. Request counters skip the write-ahead log because
     -- losing them is harmless; guess counters must survive a crash.
