@@ -31,7 +31,7 @@ export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
 /** Runs the real sync engine against `server`. Devices that share `storage` are browser tabs. */
 export async function createTestDevice(
-  server: TestServer,
+  server: Pick<TestServer, 'url'>,
   account: TestUser,
   storage = createMemoryStorage(),
 ) {

@@ -28,3 +28,9 @@ test('MAP_STYLE_URL serves both color schemes unless a dark style is set', () =>
   const settings = parseProductionSettings({ ...environment, MAP_STYLE_URL: url });
   expect(settings.mapStyleUrls).toEqual({ light: url, dark: url });
 });
+
+test('rejects a TRUSTED_PROXIES that is not a list of addresses', () => {
+  expect(() => parseProductionSettings({ ...environment, TRUSTED_PROXIES: 'true' })).toThrow(
+    'TRUSTED_PROXIES: expected IP addresses or CIDR ranges',
+  );
+});

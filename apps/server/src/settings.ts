@@ -3,6 +3,18 @@ import { parseEnvironment, type Environment } from './environment';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
+const addressRangesSchema = z
+  .string()
+  .transform((text) => text.split(',').map((range) => range.trim()))
+  .pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
+        'expected IP addresses or CIDR ranges, separated by commas',
+      ),
+    ),
+  );
+
 const settingsSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -11,7 +23,8 @@ const settingsSchema = z
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
-    TRUSTED_PROXIES: z.string().optional(),
+    TRUSTED_PROXIES: addressRangesSchema.optional(),
+    LOG_LEVEL: z.enum(['info', 'warn', 'error']).default('info'),
     MAP_STYLE_URL: httpUrlSchema.optional(),
     MAP_STYLE_URL_DARK: httpUrlSchema.optional(),
   })
@@ -23,6 +36,7 @@ const settingsSchema = z
     port: variables.PORT,
     rateLimitScale: variables.RATE_LIMIT_SCALE,
     trustedProxies: variables.TRUSTED_PROXIES,
+    logLevel: variables.LOG_LEVEL,
     mapStyleUrls: {
       light: variables.MAP_STYLE_URL ?? 'https://tiles.openfreemap.org/styles/positron',
       dark:

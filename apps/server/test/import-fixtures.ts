@@ -10,7 +10,7 @@ export const CAPTION = [
   '📍 Brindlewick Bakery: cardamom buns',
 ].join('\n');
 
-export function seedCaptionPlaces(server: TestServer) {
+export function seedCaptionPlaces(server: Pick<TestServer, 'database'>) {
   const places = [
     { id: 'zaffiro', name: 'Trattoria Zaffiro', type: 'italian', lat: 53.8, lng: -1.55 },
     { id: 'kumoya', name: 'Kumoya Ramen', type: 'japanese', lat: 53.79, lng: -1.54 },
