@@ -24,6 +24,11 @@ test('refuses HEIC by name', async () => {
   await expect(validateScreenshot(image)).rejects.toThrow("HEIC photos can't be read");
 });
 
+test('refuses an image that is too narrow to hold text', async () => {
+  const image = await createImage(1, 1000).png().toBuffer();
+  await expect(validateScreenshot(image)).rejects.toThrow('too narrow');
+});
+
 test('refuses SVG', async () => {
   const image = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
   await expect(validateScreenshot(image)).rejects.toMatchObject({ statusCode: 415 });

@@ -2,6 +2,7 @@ import { ApiError } from '@restaurant-list/core/api-error';
 import sharp from 'sharp';
 
 const MAX_SCREENSHOT_PIXELS = 40_000_000;
+const MAX_ASPECT_RATIO = 100;
 const SUPPORTED_FORMATS = ['png', 'jpeg', 'webp', 'gif', 'heif'];
 
 /** Throws an ApiError unless `bytes` is an image that can be read. Decodes only its header. */
@@ -18,7 +19,11 @@ export async function validateScreenshot(bytes: Uint8Array): Promise<void> {
       "HEIC photos can't be read. Choose a PNG or JPEG.",
     );
   }
-  if (metadata.width * metadata.height > MAX_SCREENSHOT_PIXELS) {
+  const { width, height } = metadata;
+  if (Math.max(width / height, height / width) > MAX_ASPECT_RATIO) {
+    throw new ApiError(415, 'unsupported_image', 'This image is too narrow to read.');
+  }
+  if (width * height > MAX_SCREENSHOT_PIXELS) {
     const message = 'This image is over 40 megapixels. Choose a smaller one.';
     throw new ApiError(413, 'image_too_large', message);
   }

@@ -33,6 +33,7 @@ const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth ten
 const HOUSE_NUMBER = /(?<![\p{L}\d])(\d{1,5})(?:[-–] ?(\d{1,3}))?[a-z]?(?![\p{L}\d])/iu;
 /** One restaurant often spans several lots, and sources record different ones. */
 const MAX_HOUSE_NUMBER_DIFFERENCE = 6;
+const MAX_ADDRESS_COUNT = 400;
 
 export interface StreetAddress {
   /** "37-02" is a range in most cities and one number in some, so it has both resolutions. */
@@ -43,11 +44,13 @@ export interface StreetAddress {
 export type AddressAgreement = 'sameBuilding' | 'sameStreet' | 'different' | 'unknown';
 
 export function findAddresses(text: string): (StreetAddress & Span)[] {
-  return [...text.matchAll(ADDRESS_PATTERN)].map(({ 0: match, index }) => ({
-    ...parseAddress(match),
-    start: index,
-    end: index + match.length,
-  }));
+  return [...text.matchAll(ADDRESS_PATTERN)]
+    .slice(0, MAX_ADDRESS_COUNT)
+    .map(({ 0: match, index }) => ({
+      ...parseAddress(match),
+      start: index,
+      end: index + match.length,
+    }));
 }
 
 /** Reads the first comma-separated part of a record's `address` that has a house number. */

@@ -14,6 +14,9 @@ const TOKEN_PATTERN = new RegExp(
 const SEPARATOR_INSIDE_NAME = /^(\p{Zs}{0,2}|[-.・·°]| ?\+ ?| ["“']|['’] )$/u;
 const ABBREVIATION = /^(\p{Lu}|St|ST|Ste|Mr|Mrs|Dr|No)$/u;
 
+/** Above the 17,000 words of a 100,000-character English article. */
+const MAX_TOKEN_COUNT = 21_000;
+
 const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
 
 /** Offsets into the text. `end` is exclusive. */
@@ -60,6 +63,7 @@ export function tokenizeText(text: string): Token[] {
   }
 
   for (const { 0: match, index, groups = {} } of text.matchAll(TOKEN_PATTERN)) {
+    if (tokens.length >= MAX_TOKEN_COUNT) break;
     if (groups.unspaced) {
       for (const word of wordSegmenter.segment(match)) {
         addToken(word.segment, index + word.index, 'word');
