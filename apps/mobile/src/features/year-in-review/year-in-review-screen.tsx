@@ -14,7 +14,7 @@ import { Screen } from '../../ui/screen';
 import { spacing } from '../../ui/theme';
 import { CollectionEmptyState } from '../places/collection-empty-state';
 import { getToday } from '../visits/calendar-date';
-import { ReviewCarousel } from './review-carousel';
+import { LazyReviewCarousel } from './lazy-review-carousel';
 
 export function YearInReviewScreen() {
   const today = getToday();
@@ -57,7 +57,7 @@ function OpenYear({ year }: { year: number }) {
   const places = usePlaces();
   const visits = useVisits();
   const review = useMemo(() => buildYearReview(places, visits, year), [places, visits, year]);
-  if (review.visitCount > 0) return <ReviewCarousel review={review} />;
+  if (review.visitCount > 0) return <LazyReviewCarousel review={review} />;
 
   return (
     <CollectionEmptyState

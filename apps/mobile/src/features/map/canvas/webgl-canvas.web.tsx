@@ -8,9 +8,10 @@ import {
   type MapRef,
 } from '@vis.gl/react-maplibre';
 import { Asset } from 'expo-asset';
-import * as maplibre from 'maplibre-gl';
+import type * as maplibre from 'maplibre-gl';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useThemeName } from '../../../ui/theme';
 import { MAX_ZOOM, wrapLongitude } from '../camera';
 import { MARKER_OUTLINE_LAYER_ID } from './layers';
 import { CAMERA_ANIMATION_MS, type MapCanvasProps } from './map-canvas-props';
@@ -19,7 +20,7 @@ import { MARKER_IMAGES } from './marker-images';
 import { CLUSTER_OPTIONS } from './sources';
 
 // Extends a marker to the 44 points of a touch target.
-const PRESS_TOLERANCE = new maplibre.Point(4, 4);
+const PRESS_TOLERANCE = 4;
 
 export function WebGlCanvas({
   accessibilityLabel,
@@ -32,6 +33,7 @@ export function WebGlCanvas({
   onPress,
   onTileErrorChange,
 }: MapCanvasProps) {
+  const themeName = useThemeName();
   const [map, setMap] = useState<MapRef | null>(null);
   const [isIdle, setIsIdle] = useState(false);
 
@@ -48,10 +50,13 @@ export function WebGlCanvas({
     });
   }, [map, camera]);
 
-  function handleClick({ target, point }: maplibre.MapMouseEvent) {
+  function handleClick({ target, point: { x, y } }: maplibre.MapMouseEvent) {
     if (!target.getLayer(MARKER_OUTLINE_LAYER_ID)) return;
     const [feature] = target.queryRenderedFeatures(
-      [point.sub(PRESS_TOLERANCE), point.add(PRESS_TOLERANCE)],
+      [
+        [x - PRESS_TOLERANCE, y - PRESS_TOLERANCE],
+        [x + PRESS_TOLERANCE, y + PRESS_TOLERANCE],
+      ],
       { layers: [MARKER_OUTLINE_LAYER_ID] },
     );
     void resolveMapPress(feature, target.getSource<maplibre.GeoJSONSource>('markers')).then(
@@ -68,7 +73,6 @@ export function WebGlCanvas({
     >
       <Map
         ref={setMap}
-        mapLib={maplibre}
         workerUrl="/maplibre-gl-worker.mjs"
         mapStyle={baseStyle}
         initialViewState={{ latitude: camera.lat, longitude: camera.lng, zoom: camera.zoom }}
@@ -90,7 +94,15 @@ export function WebGlCanvas({
           if (coord && sourceId in baseStyle.sources) onTileErrorChange(false);
         }}
       >
-        <AttributionControl position="bottom-left" compact={false} />
+        <AttributionControl
+          position="bottom-left"
+          compact={false}
+          style={{
+            filter: themeName === 'dark' ? 'invert(1)' : 'none',
+            backgroundColor: '#FFFFFFCC',
+            fontSize: '11px',
+          }}
+        />
         <Source id="highlights" type="geojson" data={highlights}>
           {layers.highlights.map((layer) => (
             <Layer key={layer.id} {...(layer as LayerProps)} />
