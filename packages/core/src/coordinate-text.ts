@@ -1,4 +1,5 @@
 import { coordinatesSchema, type Coordinates } from './geo';
+import { normalizeText } from './text';
 
 const DEGREES = /^([+-]?\d{1,3}(?:[.,]\d+)?(?:e[+-]?\d+)?)°?([NSEW])?$/i;
 
@@ -21,7 +22,7 @@ export function parseCoordinatePair(text: string): Coordinates | undefined {
 
 function parseDegrees(text: string): number | undefined {
   const [, digits, hemisphere = ''] =
-    DEGREES.exec(text.normalize('NFKC').replace(/\s/g, '').replace('−', '-')) ?? [];
+    DEGREES.exec(normalizeText(text, 'NFKC').replace(/\s/g, '').replace('−', '-')) ?? [];
   if (digits === undefined) return undefined;
   const degrees = Number(digits.replace(',', '.'));
   return /[SW]/i.test(hemisphere) ? -Math.abs(degrees) : degrees;

@@ -1,3 +1,5 @@
+import { normalizeText } from './text';
+
 /** Letters that Unicode does not decompose into a base letter and a mark. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -62,9 +64,7 @@ export function getDistinctiveWords(foldedWords: string[]): string[] {
 }
 
 function foldLetters(text: string): string {
-  return text
-    .replace(/[™℠]/g, '')
-    .normalize('NFKD')
+  return normalizeText(text.replace(/[™℠]/g, ''), 'NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')
     .normalize('NFC')

@@ -10,10 +10,12 @@ import {
   MAX_TIP_LENGTH,
   type PlaceDetails,
 } from '@restaurant-list/core/place';
-import { removeUnstorableCharacters } from '@restaurant-list/core/text';
+import { normalizeText, removeUnstorableCharacters } from '@restaurant-list/core/text';
 import { ImportError } from '../import-error';
 
 export const MAX_ROW_COUNT = 25_000;
+/** Matching lets the event loop serve requests after this many rows. */
+export const ROW_BATCH_SIZE = 250;
 const MAX_ADDRESS_LENGTH = 500;
 
 /** One entry of a list or row of a file, before matching. An unknown string is ''. */
@@ -129,5 +131,5 @@ function sanitizeText(text: string, maxLength: number): string {
 }
 
 function sanitizeLine(text: string, maxLength: number): string {
-  return sanitizeText(text.normalize().replace(/[\s\p{Cc}]+/gu, ' '), maxLength);
+  return sanitizeText(normalizeText(text, 'NFC').replace(/[\s\p{Cc}]+/gu, ' '), maxLength);
 }
