@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { createMalformedText } from '../test/arbitraries';
+import { getRunParameters } from '../test/run-parameters';
 import { parseMapLink } from './map-link';
 
 const LIST_ID = 'aB3_dE5-gH7jK9mN1pQ3rS';
@@ -90,10 +92,14 @@ test('returns a valid URL or nothing for any text after a map host', () => {
     'maps.apple.com/?ll=',
   );
   fc.assert(
-    fc.property(prefix, fc.string({ unit: 'binary' }), (start, rest) => {
-      const link = parseMapLink(start + rest);
-      return link === undefined || URL.canParse(link.url);
-    }),
-    { seed: 1, examples: [['google.com/maps/place/', '%!3d1'.repeat(50_000)]] },
+    fc.property(
+      prefix,
+      createMalformedText(['!3d', '!4d', '@41.9,12.5', '0x1:0x', '&q=']),
+      (start, rest) => {
+        const link = parseMapLink(start + rest);
+        return link === undefined || URL.canParse(link.url);
+      },
+    ),
+    { ...getRunParameters(), examples: [['google.com/maps/place/', '%!3d1'.repeat(50_000)]] },
   );
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { getRunParameters } from '../test/run-parameters';
 import { foldName, getDistinctiveWords, toNameKey } from './names';
 
 test.each([
@@ -36,7 +37,7 @@ test('any text folds to letters and digits separated by single spaces', () => {
     fc.property(fc.string({ unit: codeUnit }), (text) => {
       expect(foldName(text)).toMatch(/^([\p{L}\p{N}]+( [\p{L}\p{N}]+)*)?$/u);
     }),
-    { seed: 1, numRuns: 1000 },
+    getRunParameters(1000),
   );
 });
 

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { malformedText } from '../test/arbitraries';
+import { getRunParameters } from '../test/run-parameters';
 import { buildPlace } from '../../../apps/server/test/builders';
 import type { Place } from './place';
 import { findRelevantRemark, searchItems } from './saved-search';
@@ -72,24 +74,18 @@ test('a row quotes the tip that matched instead of the note', () => {
   expect(findRelevantRemark(place, 'crepes')).toBe('Order the crêpes');
 });
 
-const arbitraryText = fc.oneof(
-  fc.string({ unit: 'binary', size: 'medium' }),
-  fc.string(),
-  fc.constantFrom('\0', '\ud800', '(a+)+$', 'a'.repeat(10_000)),
-);
-
 test('any text finds the place that has it as a name', () => {
   fc.assert(
-    fc.property(arbitraryText, (name) => searchNames(name, [{ name }]).length === 1),
-    { seed: 1 },
+    fc.property(malformedText, (name) => searchNames(name, [{ name }]).length === 1),
+    getRunParameters(),
   );
 });
 
 test('no query makes an invalid regular expression', () => {
   fc.assert(
-    fc.property(arbitraryText, (query) => {
+    fc.property(malformedText, (query) => {
       expect(() => searchNames(query)).not.toThrow();
     }),
-    { seed: 1 },
+    getRunParameters(),
   );
 });

@@ -3,6 +3,7 @@ import { HOUR_MS } from '@restaurant-list/core/time';
 import fc from 'fast-check';
 import { decodeJwt, UnsecuredJWT, type JWTPayload } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
+import { getRunParameters } from '../../../../packages/core/test/run-parameters';
 import { createFakeApple } from '../../dev/apple/fake-apple';
 import { generateEmail, startTestServer } from '../../test/test-server';
 
@@ -96,7 +97,7 @@ describe('rejects an identity token with', () => {
           expect(status).toBe(401);
         },
       ),
-      { seed: 1, numRuns: 30 },
+      getRunParameters(30),
     );
   });
 });

@@ -1,6 +1,8 @@
 import { DAY_MS } from '@restaurant-list/core/time';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
+import { malformedText } from '../../../../packages/core/test/arbitraries';
+import { getRunParameters } from '../../../../packages/core/test/run-parameters';
 import { createFakeApple } from '../../dev/apple/fake-apple';
 import { fetchPlan, submitTransaction } from '../../test/app-store';
 import { startTestServer } from '../../test/test-server';
@@ -69,14 +71,11 @@ describe('grants nothing for', () => {
       .map((segments) => segments.join('.'));
 
     await fc.assert(
-      fc.asyncProperty(
-        fc.oneof(fc.string({ unit: 'binary' }), unsignedTokens),
-        async (signedTransaction) => {
-          const { body } = await user.post('/subscriptions/verify', { signedTransaction });
-          expect(body.code).toBe('invalid_transaction');
-        },
-      ),
-      { seed: 1, numRuns: 40 },
+      fc.asyncProperty(fc.oneof(malformedText, unsignedTokens), async (signedTransaction) => {
+        const { body } = await user.post('/subscriptions/verify', { signedTransaction });
+        expect(body.code).toBe('invalid_transaction');
+      }),
+      getRunParameters(40),
     );
   });
 });

@@ -1,6 +1,8 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
 import fc from 'fast-check';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { createMalformedText } from '../../../../packages/core/test/arbitraries';
+import { getRunParameters } from '../../../../packages/core/test/run-parameters';
 import { seedCatalog } from '../../test/seed-catalog';
 import { createTestClient } from '../../test/test-client';
 import { startTestServer } from '../../test/test-server';
@@ -177,19 +179,16 @@ test.each(['lat=1&lng=1', 'q=a&lat=91&lng=0', 'q=a&lat=x&lng=0', `q=${'a'.repeat
 );
 
 test('any query from any location succeeds', async () => {
-  const unit = fc.oneof(
-    fc.string({ unit: 'binary', maxLength: 2 }),
-    fc.constantFrom('\0', '\ud800', '𠮷', 'ﷺ', ' ', '%', '\\', 'a', ' paris'),
-  );
+  const queries = createMalformedText([' paris']).map((text) => text.slice(0, 100));
   const location = fc.record({
     lat: fc.double({ min: -90, max: 90, noNaN: true }),
     lng: fc.double({ min: -180, max: 180, noNaN: true }),
   });
   await fc.assert(
-    fc.asyncProperty(fc.array(unit, { maxLength: 30 }), location, async (units, origin) => {
-      expect((await search(units.join(''), origin)).status).toBe(200);
+    fc.asyncProperty(queries, location, async (query, origin) => {
+      expect((await search(query, origin)).status).toBe(200);
     }),
-    { seed: 1, numRuns: 200 },
+    getRunParameters(200),
   );
 });
 

@@ -2,6 +2,8 @@ import { MAX_SCREENSHOT_BYTES } from '@restaurant-list/core/import-job';
 import { MAX_IMPORT_FILE_BYTES } from '@restaurant-list/core/map-source';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { createMalformedText } from '../../../../packages/core/test/arbitraries';
+import { getRunParameters } from '../../../../packages/core/test/run-parameters';
 import {
   CAPTION,
   getImportsUsed,
@@ -84,28 +86,25 @@ test.each([
 });
 
 test('a malformed form is refused with a 4xx status', async () => {
-  const fragments = fc.oneof(
-    fc.string({ unit: 'binary' }),
-    fc.constantFrom(
-      '--b\r\nContent-Disposition: form-data; name="timeZone"\r\n\r\nUTC\r\n',
-      '--b\r\nContent-Disposition: form-data; name="lat"\r\n\r\n1e999\r\n',
-      '--b\r\nContent-Disposition: form-data; name="file"; filename="%00%"\r\n\r\n',
-      '--b\r\nContent-Disposition: form-data; name="__proto__"\r\n',
-      'Content-Type: application/octet-stream\r\n',
-      '\r\n',
-      '--b--\r\n',
-    ),
-  );
-  const property = fc.asyncProperty(fc.array(fragments), async (parts) => {
+  const bodies = createMalformedText([
+    '--b\r\nContent-Disposition: form-data; name="timeZone"\r\n\r\nUTC\r\n',
+    '--b\r\nContent-Disposition: form-data; name="lat"\r\n\r\n1e999\r\n',
+    '--b\r\nContent-Disposition: form-data; name="file"; filename="%00%"\r\n\r\n',
+    '--b\r\nContent-Disposition: form-data; name="__proto__"\r\n',
+    'Content-Type: application/octet-stream\r\n',
+    '\r\n',
+    '--b--\r\n',
+  ]);
+  const property = fc.asyncProperty(bodies, async (body) => {
     const { status } = await fetch(`${server.url}/imports/screenshot`, {
       method: 'POST',
       headers: {
         authorization: `Bearer ${user.token}`,
         'content-type': 'multipart/form-data; boundary=b',
       },
-      body: parts.join(''),
+      body,
     });
     expect([400, 415]).toContain(status);
   });
-  await fc.assert(property, { seed: 1, numRuns: 150, timeout: 10_000, endOnFailure: true });
+  await fc.assert(property, { ...getRunParameters(150), timeout: 10_000, endOnFailure: true });
 });

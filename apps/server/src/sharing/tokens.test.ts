@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { getRunParameters } from '../../../../packages/core/test/run-parameters';
 import { createLinkToken } from '../../test/share-list';
 import { seedList } from '../../test/submit-edits';
 import { createTestClient } from '../../test/test-client';
@@ -63,7 +64,7 @@ test('any text in place of a token is a client error', async () => {
       const { status } = await owner.get(`/shares/${encodeURIComponent(token)}`);
       expect([404, 414]).toContain(status);
     }),
-    { seed: 1, numRuns: 40, examples: [['\0\0\0'], ["' or ''='"], ['%'.repeat(22)]] },
+    { ...getRunParameters(40), examples: [['\0\0\0'], ["' or ''='"], ['%'.repeat(22)]] },
   );
 });
 

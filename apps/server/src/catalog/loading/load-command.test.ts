@@ -1,6 +1,8 @@
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
+import { malformedValue } from '../../../../../packages/core/test/arbitraries';
+import { getRunParameters } from '../../../../../packages/core/test/run-parameters';
 import {
   loadSamplePlaces,
   SAMPLE_PLACES_PATH,
@@ -85,21 +87,9 @@ describe('files', () => {
   });
 
   test('every arbitrary row is either stored or counted as invalid', async () => {
-    const value = fc.oneof(
-      fc.jsonValue({ stringUnit: 'binary' }),
-      fc.constantFrom(
-        '\0',
-        'a\ud800',
-        1e308,
-        1e-300,
-        '𠮷'.repeat(5000),
-        'ﷺ'.repeat(200),
-        'a.'.repeat(5000),
-      ),
-    );
     const field = fc.constantFrom(...Object.keys(SOLE), 'altNames', 'website', 'instagram');
     const records = fc
-      .sample(fc.tuple(field, value), { seed: 1, numRuns: 500 })
+      .sample(fc.tuple(field, malformedValue), getRunParameters(500))
       .map(([name, fieldValue], index) => ({ ...SOLE, id: `p_${index}`, [name]: fieldValue }));
 
     const output = await loadRecords(records);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
+import { getRunParameters } from '../../../../../packages/core/test/run-parameters';
 import { setUpCatalogLoader, startPublisher } from '../../../test/catalog-loader';
 import { buildOvertureFile } from '../../../test/overture-file';
 import { openTestDatabase } from '../../../test/test-database';
@@ -126,6 +127,6 @@ test('a row with arbitrary column values never throws', () => {
     fc.property(fc.constantFrom(...OVERTURE_COLUMNS), fc.anything(), (column, value) => {
       expect(() => convertOvertureRow({ ...row, [column]: value }, 'row')).not.toThrow();
     }),
-    { seed: 1, numRuns: 500 },
+    getRunParameters(500),
   );
 });

@@ -1,6 +1,8 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { createMalformedText } from '../../../../../packages/core/test/arbitraries';
+import { getRunParameters } from '../../../../../packages/core/test/run-parameters';
 import { seedCatalog } from '../../../test/seed-catalog';
 import { openTestDatabase } from '../../../test/test-database';
 import { createPlaceSearch } from '../../catalog/place-search';
@@ -204,29 +206,23 @@ describe('candidates', () => {
 
 describe('malformed text', () => {
   test('any text gives candidates with short names', async () => {
-    const fragment = fc.oneof(
-      fc.constantFrom(
-        '📍',
-        '@',
-        '#',
-        '\n',
-        ' ',
-        '\0',
-        '\ud83d',
-        'Kumoya',
-        ' at ',
-        '12 Mill Lane',
-        '月影',
-        '9'.repeat(400),
-      ),
-      fc.string({ unit: 'binary' }),
-    );
+    const captions = createMalformedText([
+      '📍',
+      '@',
+      '#',
+      '\n',
+      ' ',
+      'Kumoya',
+      ' at ',
+      '12 Mill Lane',
+      '月影',
+    ]);
     await fc.assert(
-      fc.asyncProperty(fc.array(fragment, { maxLength: 40 }), async (fragments) => {
-        const candidates = await extractFromText(fragments.join(''), LONDON);
+      fc.asyncProperty(captions, async (caption) => {
+        const candidates = await extractFromText(caption, LONDON);
         expect(candidates.filter(({ rawName }) => rawName.length > 60)).toEqual([]);
       }),
-      { seed: 1, numRuns: 60 },
+      getRunParameters(60),
     );
   });
 

@@ -3,6 +3,12 @@ import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
+import {
+  buildNestedJson,
+  corruptBytes,
+  malformedText,
+} from '../../../../../packages/core/test/arbitraries';
+import { getRunParameters } from '../../../../../packages/core/test/run-parameters';
 import { ImportError } from '../import-error';
 import { getDisplayName } from '../map-lists/source-document';
 import {
@@ -97,13 +103,13 @@ test.each<[string, (text: string) => string]>([
   ['a GeoJSON string', (text) => JSON.stringify({ features: [{ properties: { name: text } }] })],
   ['a GeoJSON feature', (text) => `{"features": [${text}]}`],
 ])('gives valid names or an ImportError for anything in %s', async (_description, buildFile) => {
-  const text = fc.oneof(fc.string({ unit: 'binary' }), fc.json());
+  const text = fc.oneof(malformedText, fc.json());
   const examples = [
     'a\0\ud800',
     '1e999',
     `a${'🍕'.repeat(200)}`,
     '<b>'.repeat(50_000),
-    '['.repeat(50_000) + ']'.repeat(50_000),
+    buildNestedJson(50_000),
     `a${' '.repeat(200_000)}b`,
   ];
   await fc.assert(
@@ -114,6 +120,14 @@ test.each<[string, (text: string) => string]>([
       });
       for (const name of places.map(getDisplayName)) expect(placeNameSchema.parse(name)).toBe(name);
     }),
-    { seed: 1, examples: examples.map((example): [string] => [example]) },
+    { ...getRunParameters(), examples: examples.map((example): [string] => [example]) },
   );
+});
+
+test('a corrupted zip gives a document or an ImportError', async () => {
+  const archives = corruptBytes(buildZip({ 'Rome.csv': CSV, 'doc.kml': KML }));
+  const property = fc.asyncProperty(archives, async (bytes) => {
+    await parseBytes(bytes).catch((error) => expect(error).toBeInstanceOf(ImportError));
+  });
+  await fc.assert(property, getRunParameters());
 });

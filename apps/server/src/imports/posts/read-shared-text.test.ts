@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { createMalformedText } from '../../../../../packages/core/test/arbitraries';
+import { getRunParameters } from '../../../../../packages/core/test/run-parameters';
 import { readFakeLink } from '../../../test/read-fake-link';
 import { UnreadablePostError } from './post-reader';
 import { readSharedText } from './read-shared-text';
@@ -31,27 +33,16 @@ test.each([
   expect(await readFakeLink(input, PAGES)).toMatchObject({ format: 'caption', text: input });
 });
 
-const hostileText = fc
-  .array(
-    fc.oneof(
-      fc.string({ unit: 'binary' }),
-      fc.json(),
-      fc.constantFrom(
-        '\0',
-        '\ud800',
-        '1e999',
-        'https://',
-        '<div class="Caption">',
-        '<script type="application/ld+json">',
-        '{"@type":"Restaurant","name":',
-        '<meta property="og:description" content=\'',
-        ': "\'>',
-        '"shortDescription":"',
-      ),
-      fc.constantFrom('a', 'a.', ' ', '[', '<b>', '\\"', '(').map((unit) => unit.repeat(2000)),
-    ),
-  )
-  .map((parts) => parts.join(''));
+const pageText = createMalformedText([
+  'https://',
+  '<div class="Caption">',
+  '<script type="application/ld+json">',
+  '{"@type":"Restaurant","name":',
+  '<meta property="og:description" content=\'',
+  ': "\'>',
+  '"shortDescription":"',
+]);
+const hostileText = fc.oneof({ arbitrary: pageText, weight: 4 }, fc.json());
 
 const inputs = fc.oneof(
   hostileText,
@@ -74,5 +65,5 @@ test('any input and any reply give text or an UnreadablePostError', async () => 
       (error) => expect(error).toBeInstanceOf(UnreadablePostError),
     );
   });
-  await fc.assert(property, { seed: 1, numRuns: 300 });
+  await fc.assert(property, getRunParameters(300));
 });

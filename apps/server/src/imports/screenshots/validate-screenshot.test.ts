@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { getRunParameters } from '../../../../../packages/core/test/run-parameters';
 import { validateScreenshot } from './validate-screenshot';
 
 function createImage(width = 64, height = 64) {
@@ -39,6 +40,6 @@ test('refuses arbitrary bytes', async () => {
     fc.asyncProperty(fc.uint8Array(), async (bytes) => {
       await expect(validateScreenshot(bytes)).rejects.toMatchObject({ statusCode: 415 });
     }),
-    { seed: 1, numRuns: 30 },
+    getRunParameters(30),
   );
 });
