@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import manifest from './package.json';
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/parser-worker.ts'],
   outdir: 'dist',
   bundle: true,
   sourcemap: true,

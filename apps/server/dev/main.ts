@@ -48,6 +48,7 @@ await runCommand(async () => {
     placeSearch: createPlaceSearch(connection),
     outboundFetch: createSampleFetch(SAMPLE_SITES, createOutboundFetch()),
     apple: apple.services,
+    parserWorkerUrl: new URL('parser-worker.js', import.meta.url),
   });
   apple.registerRoutes(server);
   await proxyToMetro(server, metroUrl);

@@ -43,6 +43,7 @@ export async function startProductionServer({
     placeSearch: createPlaceSearch(connection),
     outboundFetch,
     apple: await createAppleServices(environment),
+    parserWorkerUrl: new URL('parser-worker.js', import.meta.url),
   };
   const server = await createServer(services);
   await serveWebApp(server, WEB_APP_DIRECTORY);

@@ -17,6 +17,8 @@ export interface Services extends DatabaseConnection {
   placeSearch: PlaceSearch;
   outboundFetch: OutboundFetch;
   apple: AppleServices;
+  /** A JavaScript module with the exports of parser-worker.ts. */
+  parserWorkerUrl: URL;
 }
 
 /** Everything a feature can depend on. Each feature picks the members that it uses. */

@@ -63,6 +63,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       async () => new Response(null, { status: 404 }),
     ),
     apple: apple.services,
+    parserWorkerUrl: new URL('../dev/parser-worker.js', import.meta.url),
     ...options.services,
   });
   apple.registerRoutes(server);

@@ -3,6 +3,7 @@ import type { Api } from '../http/api';
 import { deleteFailedQueueJobs, startWorkerPool, type BackgroundTask } from '../jobs/job-queue';
 import { startPeriodicTask } from '../jobs/periodic-task';
 import type { Context } from '../services';
+import { createFileParser } from './files/file-parser';
 import { SCREENSHOT_TASK_NAME, sweepJobs, TEXT_TASK_NAME } from './job-leases';
 import { deleteJobsCreatedBefore } from './job-queries';
 import { runImportJob } from './run-import-job';
@@ -18,7 +19,8 @@ const JOB_RETENTION_MS = 30 * DAY_MS;
 export function registerImportWorkers(api: Api, context: Context): void {
   const { database, logger } = context;
   const screenshotReader = createScreenshotReader();
-  const runJob = (id: string) => runImportJob({ ...context, screenshotReader }, id);
+  const fileParser = createFileParser(context.parserWorkerUrl);
+  const runJob = (id: string) => runImportJob({ ...context, screenshotReader, fileParser }, id);
   const tasks: BackgroundTask[] = [];
 
   api.addHook('onReady', async () => {
@@ -48,7 +50,7 @@ export function registerImportWorkers(api: Api, context: Context): void {
 
   api.addHook('onClose', async () => {
     await Promise.all(tasks.map((task) => task.stop()));
-    await screenshotReader.close();
+    await Promise.all([screenshotReader.close(), fileParser.close()]);
   });
 }
 

@@ -2,7 +2,7 @@ import type { Candidate } from '@restaurant-list/core/candidate';
 import type { MapSource } from '@restaurant-list/core/map-source';
 import type { Context } from '../services';
 import { extractCandidates } from './extraction/extract-candidates';
-import { parseFile } from './files/parse-file';
+import type { FileParser } from './files/file-parser';
 import { markMatching } from './job-leases';
 import { findUploads } from './job-queries';
 import { fetchMapDocument } from './map-lists/fetch-map-document';
@@ -14,6 +14,7 @@ import type { ImportJobRow } from './tables';
 
 export interface PipelineContext extends Context {
   screenshotReader: ScreenshotReader;
+  fileParser: FileParser;
 }
 
 export interface PipelineResult {
@@ -73,8 +74,8 @@ async function processMapSource(
 ): Promise<PipelineResult> {
   const [bytes] = await findUploads(context.database, job.id);
   const document = bytes
-    ? await parseFile({ name: job.input, bytes })
-    : await fetchMapDocument(context.outboundFetch, job.input);
+    ? await context.fileParser.parseFile({ name: job.input, bytes })
+    : await fetchMapDocument(context, job.input);
   await markMatching(context.database, job);
   return matchDocument(context, document, job.near ?? undefined);
 }

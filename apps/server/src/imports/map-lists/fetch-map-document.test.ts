@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
+import { malformedValue } from '../../../../../packages/core/test/arbitraries';
+import { getRunParameters } from '../../../../../packages/core/test/run-parameters';
 import { createFakeGoogleMaps, type FakeList } from '../../../dev/fake-google-maps';
 import { generateListEntries } from '../../../dev/sample-map-lists';
+import type { OutboundFetch } from '../../outbound/outbound-fetch';
+import { parseFile } from '../files/parse-file';
 import { fetchMapDocument, NOT_A_LIST_MESSAGE, UNNAMED_PLACE_MESSAGE } from './fetch-map-document';
 import { BLOCKED_MESSAGE, UNREACHABLE_MESSAGE } from './fetch-map-page';
 import { FORMAT_CHANGED_MESSAGE, NOT_PUBLIC_MESSAGE } from './google-list-page';
@@ -9,16 +13,20 @@ import { FORMAT_CHANGED_MESSAGE, NOT_PUBLIC_MESSAGE } from './google-list-page';
 const LIST_URL = 'https://www.google.com/maps/placelists/list/abc';
 const SHORT_URL = 'https://maps.app.goo.gl/abc';
 
+function fetchDocument(outboundFetch: OutboundFetch, input: string) {
+  return fetchMapDocument({ outboundFetch, fileParser: { parseFile } }, input);
+}
+
 function fetchList(list: FakeList, rewriteUrl = (url: URL) => url) {
   const googleMaps = createFakeGoogleMaps();
-  return fetchMapDocument(
+  return fetchDocument(
     async (url) => googleMaps.handleRequest(rewriteUrl(url)) ?? Response.error(),
     googleMaps.publishList(list),
   );
 }
 
 function fetchWithResponse(input: string, response: Response) {
-  return fetchMapDocument(async () => response, input);
+  return fetchDocument(async () => response, input);
 }
 
 describe('a Google list', () => {
@@ -83,13 +91,13 @@ describe('a Google list', () => {
 
   test('gives one place for each entry, whatever its values', async () => {
     await fc.assert(
-      fc.asyncProperty(fc.jsonValue(), async (value) => {
+      fc.asyncProperty(malformedValue, async (value) => {
         const place = [0, 0, 0, 0, value, [0, 0, 41.9, 12.5], [value, value]];
         const entry = [0, place, value, value, 0, 0, 0, 0, 0, [value]];
         const response = Response.json([[0, 0, 0, 0, 'Rome', 0, 0, 0, [entry, value]]]);
         expect((await fetchWithResponse(LIST_URL, response)).places).toHaveLength(2);
       }),
-      { seed: 1, examples: [[1e300], ['9'.repeat(100_000)], ['\0\ud800']] },
+      { ...getRunParameters(), examples: [[1e300], ['9'.repeat(100_000)], ['\0\ud800']] },
     );
   });
 });
@@ -108,7 +116,7 @@ describe('a short link', () => {
 
   test('is not followed to another site', async () => {
     const outboundFetch = vi.fn(async () => Response.redirect('https://example.com/'));
-    await expect(fetchMapDocument(outboundFetch, SHORT_URL)).rejects.toThrow(NOT_A_LIST_MESSAGE);
+    await expect(fetchDocument(outboundFetch, SHORT_URL)).rejects.toThrow(NOT_A_LIST_MESSAGE);
     expect(outboundFetch).toHaveBeenCalledOnce();
   });
 });
@@ -134,7 +142,7 @@ test.each([
 });
 
 test('explains a Google link that holds only an id', async () => {
-  await expect(fetchMapDocument(vi.fn(), 'https://maps.google.com/?cid=255')).rejects.toThrow(
+  await expect(fetchDocument(vi.fn(), 'https://maps.google.com/?cid=255')).rejects.toThrow(
     UNNAMED_PLACE_MESSAGE,
   );
 });

@@ -6,7 +6,7 @@ import {
   type PlaceLink,
 } from '@restaurant-list/core/map-link';
 import type { OutboundFetch } from '../../outbound/outbound-fetch';
-import { parseKml } from '../files/kml';
+import type { FileParser } from '../files/file-parser';
 import { ImportError } from '../import-error';
 import { parseAppleGuidePage, parseApplePlacePage } from './apple-pages';
 import { BLOCKED_MESSAGE, fetchMapPage } from './fetch-map-page';
@@ -19,9 +19,14 @@ export const NOT_A_LIST_MESSAGE =
 export const UNNAMED_PLACE_MESSAGE =
   "This link doesn't say which place it is. Search for the place by name instead.";
 
+interface MapDocumentContext {
+  outboundFetch: OutboundFetch;
+  fileParser: Pick<FileParser, 'parseFile'>;
+}
+
 /** Downloads the list, map, guide or single place that the link in `input` refers to. */
 export async function fetchMapDocument(
-  outboundFetch: OutboundFetch,
+  { outboundFetch, fileParser }: MapDocumentContext,
   input: string,
 ): Promise<SourceDocument> {
   const pastedLink = parseMapLink(input);
@@ -33,7 +38,10 @@ export async function fetchMapDocument(
     case 'googleList':
       return fetchGoogleList(outboundFetch, link.listId);
     case 'myMaps':
-      return fetchMyMap(outboundFetch, link.mapId);
+      return fileParser.parseFile({
+        name: 'My Maps',
+        bytes: await fetchMyMapKml(outboundFetch, link.mapId),
+      });
     case 'appleGuide':
       return parseAppleGuidePage(await fetchAppleHtml(outboundFetch, link.url));
     case 'place':
@@ -57,14 +65,14 @@ async function resolveShortLink(
   return name ? { type: 'place', url: url.href, name, address: '' } : parseMapLink(url.href);
 }
 
-async function fetchMyMap(outboundFetch: OutboundFetch, mapId: string): Promise<SourceDocument> {
+async function fetchMyMapKml(outboundFetch: OutboundFetch, mapId: string): Promise<Buffer> {
   const { status, contentType, text } = await fetchMapPage(
     outboundFetch,
     `https://www.google.com/maps/d/kml?forcekml=1&mid=${encodeURIComponent(mapId)}`,
   );
   if (status !== 200) throw new ImportError(NOT_PUBLIC_MESSAGE);
   if (contentType.includes('html')) throw new ImportError(BLOCKED_MESSAGE);
-  return parseKml(text, 'My Maps');
+  return Buffer.from(text);
 }
 
 async function fetchAppleHtml(outboundFetch: OutboundFetch, url: string): Promise<string> {

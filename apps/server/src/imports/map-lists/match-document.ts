@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Candidate } from '@restaurant-list/core/candidate';
 import type { Coordinates } from '@restaurant-list/core/geo';
 import type { MapSource, SourceList } from '@restaurant-list/core/map-source';
@@ -9,7 +10,12 @@ import { NO_MATCH, type NameQuery, type RowMatch } from './name-matching';
 import { matchAllByName } from './name-searches';
 import { matchByPosition, type PositionedPlace } from './position-matching';
 import { getSearchAreas } from './search-areas';
-import { getDisplayName, type SourceDocument, type SourcePlace } from './source-document';
+import {
+  getDisplayName,
+  ROW_BATCH_SIZE,
+  type SourceDocument,
+  type SourcePlace,
+} from './source-document';
 
 const MAX_LIST_COUNT = 1000;
 
@@ -32,7 +38,7 @@ export async function matchDocument(
   const gazetteer = await loadGazetteer();
   const unmatchedPlaces = places.filter(({ skipReason, exported }) => !skipReason && !exported);
   const positionedPlaces = unmatchedPlaces.filter(hasCoordinates);
-  const queriesByPlace = buildNameQueries(gazetteer, unmatchedPlaces, userLocation);
+  const queriesByPlace = await buildNameQueries(gazetteer, unmatchedPlaces, userLocation);
   const [positionMatches, nameMatches] = await Promise.all([
     matchByPosition(database, gazetteer, positionedPlaces),
     matchAllByName({ placeSearch, gazetteer }, [...queriesByPlace.values()]),
@@ -69,14 +75,15 @@ function hasCoordinates(place: SourcePlace): place is PositionedPlace {
 }
 
 /** A row without hints is likelier near the previous row of its list than near the user. */
-function buildNameQueries(
+async function buildNameQueries(
   gazetteer: Gazetteer,
   places: SourcePlace[],
   userLocation: Coordinates | undefined,
-): Map<SourcePlace, NameQuery> {
+): Promise<Map<SourcePlace, NameQuery>> {
   const queriesByPlace = new Map<SourcePlace, NameQuery>();
   const lastPositionsByList = new Map<SourceList | undefined, Coordinates | undefined>();
-  for (const place of places) {
+  for (const [index, place] of places.entries()) {
+    if (index % ROW_BATCH_SIZE === 0) await setImmediate();
     const { name, address, coordinates, lists } = place;
     const near = lastPositionsByList.get(lists[0]) ?? userLocation;
     const areas = coordinates ? [] : getSearchAreas(gazetteer, place, near);

@@ -7,7 +7,7 @@ import { findNeighbourhoods } from '../../catalog/neighbourhoods';
 import { findCatalogMatches } from '../../catalog/place-matches';
 import type { Database } from '../../database/connection';
 import { getNameVariants, hidesTypeConflict } from './name-variants';
-import { getDisplayName, type SourcePlace } from './source-document';
+import { getDisplayName, ROW_BATCH_SIZE, type SourcePlace } from './source-document';
 
 export type PositionedPlace = SourcePlace & { coordinates: Coordinates };
 
@@ -16,6 +16,19 @@ export type PositionedPlace = SourcePlace & { coordinates: Coordinates };
  * dataset record adds its id, cuisine and whatever else the source lacks.
  */
 export async function matchByPosition(
+  database: Database,
+  gazetteer: Gazetteer,
+  places: PositionedPlace[],
+): Promise<PlaceDetails[]> {
+  const details: PlaceDetails[] = [];
+  for (let offset = 0; offset < places.length; offset += ROW_BATCH_SIZE) {
+    const batch = places.slice(offset, offset + ROW_BATCH_SIZE);
+    details.push(...(await matchBatch(database, gazetteer, batch)));
+  }
+  return details;
+}
+
+async function matchBatch(
   database: Database,
   gazetteer: Gazetteer,
   places: PositionedPlace[],
