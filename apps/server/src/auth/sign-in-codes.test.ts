@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@restaurant-list/core/time';
+import pMap from 'p-map';
 import { afterAll, expect, test } from 'vitest';
 import { createTestClient } from '../../test/test-client';
 import { generateEmail, startTestServer } from '../../test/test-server';
@@ -76,6 +77,13 @@ test('one network can request 20 codes a day for an email', async () => {
   const email = generateEmail();
   for (let count = 0; count < 25; count++) await requestCode(email);
   expect(server.mailer.sentMails.filter(({ to }) => to === email)).toHaveLength(20);
+});
+
+test('one network can submit 600 codes an hour across all emails', async () => {
+  const client = createTestClient(server.url, { 'x-forwarded-for': '127.0.0.3' });
+  const submitGuess = () => submitCode({ email: generateEmail(), code: '00000000' }, client);
+  const responses = await pMap(Array.from({ length: 601 }), submitGuess, { concurrency: 8 });
+  expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
 });
 
 test('an invalid email is rejected', async () => {

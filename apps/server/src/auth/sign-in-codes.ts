@@ -41,6 +41,12 @@ export function createSignInCodes({
     maxCount: 200,
     windowMs: DAY_MS,
   });
+  // Each new email adds counters, so a network may not try an unlimited number of them.
+  const checksByNetwork = rateLimiters.createRequestLimiter({
+    name: 'checks-by-network',
+    maxCount: 600,
+    windowMs: HOUR_MS,
+  });
   const failuresByPair = rateLimiters.createGuessLimiter({
     name: 'failures-by-pair',
     maxCount: 20,
@@ -77,6 +83,7 @@ export function createSignInCodes({
     },
 
     async verifyCode(email, code, clientNetwork) {
+      await checksByNetwork.consume(clientNetwork);
       // Counted first and refunded on success, so parallel guesses cannot exceed the budget.
       const pair = `${email} ${clientNetwork}`;
       await failuresByPair.consume(pair);
