@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
+import { collectBrowserErrors } from './browser-errors';
 import { test as base } from './fixtures';
 
 /** Adds `friendPage`: a second browser, signed out, with its own cookies and storage. */
 export const test = base.extend<{ friendPage: Page }>({
-  friendPage: async ({ browser }, use) => {
+  friendPage: async ({ browser, browserErrors }, use) => {
     const context = await browser.newContext();
+    await collectBrowserErrors(context, browserErrors);
     await use(await context.newPage());
     await context.close();
   },

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './data/configure-zod';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { AppProvider } from './data/app-provider';

@@ -43,7 +43,9 @@ export async function startMetro(apiUrl: string): Promise<string> {
 /** Forwards what the API does not handle to Metro, so that both share an origin as in production. */
 export async function proxyToMetro(server: Api, metroUrl: string): Promise<void> {
   await server.register(fastifyReplyFrom, { base: metroUrl });
-  server.get('/*', { schema: { hide: true } }, (_request, reply) => reply.from());
+  // Metro runs lazy chunks and Fast Refresh updates through eval, which the policy forbids.
+  const helmet = { contentSecurityPolicy: false };
+  server.get('/*', { helmet, schema: { hide: true } }, (_request, reply) => reply.from());
 
   // Fast Refresh
   for (const path of ['/hot', '/message']) {

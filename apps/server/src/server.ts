@@ -1,6 +1,7 @@
 import fastifyCookie from '@fastify/cookie';
 import fastifySwagger from '@fastify/swagger';
 import fastifyWebsocket from '@fastify/websocket';
+import { MINUTE_MS } from '@restaurant-list/core/time';
 import fastify from 'fastify';
 import {
   jsonSchemaTransform,
@@ -16,17 +17,21 @@ import { registerBillingRoutes } from './billing/routes';
 import { registerCatalogRoutes } from './catalog/routes';
 import { registerExportRoutes } from './exports/routes';
 import type { Api } from './http/api';
+import { registerBodyLimits } from './http/body-limits';
 import { registerCompression } from './http/compression';
-import { handleError } from './http/errors';
+import { formatSchemaErrors, handleError, handleSocketError } from './http/errors';
 import { createRateLimiters } from './http/rate-limiter';
 import { registerSecurityHeaders } from './http/security-headers';
 import { registerSystemRoutes } from './http/system-routes';
+import { registerWriteQueue } from './http/write-queue';
 import { registerImportRoutes } from './imports/routes';
 import type { Context, Services } from './services';
 import { registerSharingRoutes } from './sharing/routes';
 import { registerSyncRoutes } from './sync/routes';
 
 const MAX_WEBSOCKET_MESSAGE_BYTES = 64 * 1024;
+/** The time to receive a request. Fastify's default is to wait forever. */
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export async function createServer(services: Services): Promise<Api> {
   const { pool, settings, logger } = services;
@@ -35,14 +40,19 @@ export async function createServer(services: Services): Promise<Api> {
   const server = fastify({
     loggerInstance: logger,
     trustProxy: settings.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    schemaErrorFormatter: formatSchemaErrors,
   }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
 
-  await registerSecurityHeaders(server);
+  await registerSecurityHeaders(server, settings);
   await server.register(fastifyCookie);
-  await server.register(fastifyWebsocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
+  await server.register(fastifyWebsocket, {
+    options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES },
+    errorHandler: handleSocketError,
+  });
   await server.register(fastifySwagger, {
     openapi: { info: { title: 'Restaurant List', version: '1' } },
     transform: jsonSchemaTransform,
@@ -55,6 +65,8 @@ export async function createServer(services: Services): Promise<Api> {
 async function registerApi(api: Api, context: Context): Promise<void> {
   await registerCompression(api);
   requireSessions(api, context);
+  registerWriteQueue(api);
+  registerBodyLimits(api);
   registerSystemRoutes(api, context);
   registerAuthRoutes(api, context);
   registerAppleRoutes(api, context);

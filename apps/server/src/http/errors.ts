@@ -1,5 +1,11 @@
+import type { WebSocket } from '@fastify/websocket';
 import { ApiError } from '@restaurant-list/core/api-error';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchemaValidationError,
+} from 'fastify';
 
 export class UnauthenticatedError extends ApiError {
   constructor() {
@@ -20,6 +26,14 @@ export class RateLimitError extends ApiError {
   }
 }
 
+/** Reports only the first of `errors`, because a large body can have thousands. */
+export function formatSchemaErrors(
+  errors: FastifySchemaValidationError[],
+  requestPart: string,
+): Error {
+  return new Error(`${requestPart}${errors[0]?.instancePath} ${errors[0]?.message}`);
+}
+
 /** Sends every error as `{code, message}`, with the details of a server fault in the log only. */
 export function handleError(
   error: FastifyError | ApiError,
@@ -37,4 +51,10 @@ export function handleError(
   return reply
     .code(500)
     .send({ code: 'internal_error', message: 'Something went wrong. Try again.' });
+}
+
+/** Logs at `warn` level, because any client can cause this with a malformed frame. */
+export function handleSocketError(error: Error, socket: WebSocket, request: FastifyRequest): void {
+  request.log.warn({ err: error }, 'Closing a WebSocket after an error');
+  socket.terminate();
 }
