@@ -88,6 +88,15 @@ test('search finds a mistyped word of a note while offline', async ({ page, cont
   await expect(getPlaceRows(page)).toHaveText([/Brace/]);
 });
 
+test('a search that finds no saved place continues in Add Place', async ({ page }) => {
+  await page.goto('/saved');
+  await page.getByRole('searchbox').fill('Quillon');
+
+  await getButton(page, 'Search all restaurants').click();
+
+  await expect(page.getByRole('searchbox', { name: 'Restaurant name' })).toHaveValue('Quillon');
+});
+
 test('a long list stays virtualized while a place covers it', async ({ page, user }) => {
   await seedPlaces(
     user,
@@ -110,6 +119,6 @@ test.describe('with a location', () => {
     await getButton(page, 'Recently added').click();
     await page.getByRole('radio', { name: 'Distance' }).click();
 
-    await expect(getPlaceRows(page)).toHaveText([/Cesare.*1\.1\skm/, /Brace/, /Aroma/]);
+    await expect(getPlaceRows(page)).toHaveText([/Cesare.*0\.7\smi/, /Brace/, /Aroma/]);
   });
 });

@@ -62,6 +62,19 @@ test('a marker opens a card that leads to Place Detail', async ({ page, user }) 
   await expect(page.getByRole('button', { name: 'Log visit' })).toBeVisible();
 });
 
+test('the card shows the note', async ({ page, user }) => {
+  await openMapWithPlaces(page, user, [{ ...ROME_PIZZERIA, note: 'Order the marinara' }]);
+  await getMap(page).click();
+  await expect(page.getByRole('group', { name: 'Forno Luna' })).toContainText('Order the marinara');
+});
+
+test("on a wide screen, a row beside the map opens its place's card", async ({ page, user }) => {
+  await page.setViewportSize({ width: 1024, height: 700 });
+  await openMapWithPlaces(page, user, [ROME_PIZZERIA, PARIS_BAKERY]);
+  await page.getByRole('button', { name: 'Forno Luna' }).click();
+  await expect(page.getByRole('group', { name: 'Forno Luna' })).toBeVisible();
+});
+
 test('each of three places at one position can be opened', async ({ page, user }) => {
   const stalls = ['Stall A', 'Stall B', 'Stall C'].map((name) => ({ ...ROME_PIZZERIA, name }));
   await openMapWithPlaces(page, user, stalls);

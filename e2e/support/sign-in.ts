@@ -6,9 +6,9 @@ export async function submitEmail(page: Page, email: string) {
   await page.getByRole('button', { name: 'Email me a code' }).click();
 }
 
+/** A complete code submits itself. */
 export async function submitCode(page: Page, code: string) {
   await getCodeField(page).fill(code);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
 export function getCodeField(page: Page) {

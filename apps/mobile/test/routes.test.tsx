@@ -88,7 +88,7 @@ const apiHandlers = {
 };
 
 const ROUTES: [file: string, path: string, expectedText: string | RegExp][] = [
-  ['(signed-in)/(tabs)/index.tsx', '/', 'Search your places'],
+  ['(signed-in)/(tabs)/index.tsx', '/', 'Where should we eat?'],
   ['(signed-in)/(tabs)/my-lists.tsx', '/my-lists', list.name],
   ['(signed-in)/(tabs)/profile.tsx', '/profile', 'Delete account'],
   ['(signed-in)/(tabs)/updates.tsx', '/updates', /Grace/],

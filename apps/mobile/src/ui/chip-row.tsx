@@ -7,6 +7,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.content}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 import { commonStyles, createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from './theme';
 

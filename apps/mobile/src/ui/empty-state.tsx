@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon, type Glyph } from './icon';
+import { StyleSheet, View } from 'react-native';
+import type { Glyph } from './icon';
+import { IconBadge } from './icon-badge';
 import { Text } from './text';
-import { createStylesHook, radii, spacing } from './theme';
+import { spacing } from './theme';
 
 interface EmptyStateProps {
   glyph: Glyph;
@@ -14,11 +15,10 @@ interface EmptyStateProps {
 
 /** Stands in for content that is empty, failed to load or needs a connection. */
 export function EmptyState({ glyph, title, message, children }: EmptyStateProps) {
-  const styles = useStyles();
   return (
     <View style={styles.container}>
       <View style={styles.badge}>
-        <Icon glyph={glyph} color="tint" size={28} />
+        <IconBadge glyph={glyph} size={60} />
       </View>
       <Text role="heading" variant="title" align="center">
         {title}
@@ -33,7 +33,7 @@ export function EmptyState({ glyph, title, message, children }: EmptyStateProps)
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -43,12 +43,6 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: 400,
     padding: spacing.xl,
   },
-  badge: {
-    alignSelf: 'center',
-    marginBottom: spacing.sm,
-    padding: spacing.lg,
-    borderRadius: radii.round,
-    backgroundColor: colors.tintFill,
-  },
+  badge: { alignSelf: 'center', marginBottom: spacing.sm },
   actions: { gap: spacing.sm, marginTop: spacing.md },
-}));
+});

@@ -11,6 +11,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   error,
+  onChangeText,
   ...props
 }: FormTextFieldProps<Values, Output>) {
   return (
@@ -21,7 +22,10 @@ export function FormTextField<Values extends FieldValues, Output>({
         <TextField
           ref={field.ref}
           value={field.value}
-          onChangeText={field.onChange}
+          onChangeText={(text) => {
+            field.onChange(text);
+            onChangeText?.(text);
+          }}
           onBlur={field.onBlur}
           error={fieldState.error?.message ?? error}
           {...props}

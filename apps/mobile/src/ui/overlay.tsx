@@ -1,32 +1,38 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { createStylesHook } from './theme';
 
 interface OverlayProps {
   label: string;
   justifyContent: 'center' | 'flex-end';
+  /** Replaces the default fade, for content that animates itself. */
+  scrimOpacity?: Animated.AnimatedInterpolation<number>;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A modal layer over a scrim. A tap on the scrim, Escape or Android's back button closes it. */
-export function Overlay({ label, justifyContent, onClose, children }: OverlayProps) {
+export function Overlay({ label, justifyContent, scrimOpacity, onClose, children }: OverlayProps) {
   const styles = useStyles();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={scrimOpacity ? 'none' : 'fade'}
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View
-        style={[StyleSheet.absoluteFill, styles.scrim]}
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.scrim, { opacity: scrimOpacity }]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { justifyContent }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.container, { justifyContent }]}
+      >
         {children}
       </KeyboardAvoidingView>
     </Modal>

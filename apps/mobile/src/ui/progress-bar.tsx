@@ -1,6 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
+import { getAnimationDurationMs } from './motion';
 import { createStylesHook, radii } from './theme';
+
+const ANIMATION_DURATION_MS = 500;
 
 interface ProgressBarProps {
   /** Read by screen readers. */
@@ -15,6 +18,7 @@ export function ProgressBar({ label, progress }: ProgressBarProps) {
   useEffect(() => {
     const animation = Animated.timing(animatedProgress, {
       toValue: progress,
+      duration: getAnimationDurationMs(ANIMATION_DURATION_MS),
       useNativeDriver: false,
     });
     animation.start();

@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { CheckboxMark } from './checkbox-mark';
 import { Icon } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 import { createStylesHook, spacing, type ColorName } from './theme';
 
@@ -15,7 +16,7 @@ export interface RowProps {
   trailing?: ReactNode;
   hasChevron?: boolean;
   /** A `checkbox` or `radio` row ends with a mark for `isChecked`. */
-  role?: 'button' | 'checkbox' | 'radio';
+  role?: 'button' | 'checkbox' | 'radio' | 'switch';
   isChecked?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;

@@ -1,13 +1,17 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { commonStyles, spacing } from './theme';
 
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
 /** A scrolling column of sections or fields with the standard margins. */
-export function ScrollContent({ children }: { children: ReactNode }) {
+export function ScrollContent(props: Pick<ScrollViewProps, 'children' | 'onScroll'>) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {children}
-    </ScrollView>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
   );
 }
 

@@ -1,15 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { Chip } from './chip';
-import { Row } from './row';
-import { Section } from './section';
-import { Sheet } from './sheet';
-
-interface Option<Value> {
-  value: Value;
-  label: string;
-  leading?: ReactNode;
-}
+import { ChoiceSheet, type Option } from './choice-sheet';
 
 interface SelectChipProps<Value> {
   label: string;
@@ -32,11 +24,6 @@ export function SelectChip<Value extends string>({
   const selectedOption = options.find((option) => option.value === value);
   const allOptions: Option<Value | null>[] = [{ value: null, label: emptyOptionLabel }, ...options];
 
-  function selectValue(nextValue: Value | null) {
-    setIsOpen(false);
-    onChange(nextValue);
-  }
-
   return (
     <>
       <Chip
@@ -47,20 +34,13 @@ export function SelectChip<Value extends string>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <Section>
-            {allOptions.map((option) => (
-              <Row
-                key={option.value}
-                role="radio"
-                title={option.label}
-                leading={option.leading}
-                isChecked={option.value === value}
-                onPress={() => selectValue(option.value)}
-              />
-            ))}
-          </Section>
-        </Sheet>
+        <ChoiceSheet
+          title={label}
+          options={allOptions}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -1,11 +1,12 @@
 import { accountDeletionSchema } from '@restaurant-list/core/account-deletion';
 import { useMutation } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useEraseAccount } from '../../data/account-provider';
 import { useApi } from '../../data/app-provider';
 import { getErrorMessage } from '../../data/error-message';
+import { ActionRow } from '../../ui/action-row';
 import { Dialog } from '../../ui/dialog';
-import { Row } from '../../ui/row';
 import { showErrorToast } from '../../ui/toast';
 import { setDeletionNotice } from './deletion-notice';
 
@@ -33,7 +34,12 @@ export function DeleteAccountRow() {
 
   return (
     <>
-      <Row title="Delete account" titleColor="danger" onPress={() => setIsConfirming(true)} />
+      <ActionRow
+        title="Delete account"
+        glyph={Trash}
+        isDestructive
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <Dialog
           title="Delete your account?"

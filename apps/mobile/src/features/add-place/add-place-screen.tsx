@@ -12,7 +12,12 @@ import { showSuccessToast } from '../../ui/toast';
 import { NewPlaceScreen } from './new-place-screen';
 import { PlacePicker } from './place-picker';
 
-export function AddPlaceScreen({ listId }: { listId: string | null }) {
+interface AddPlaceScreenProps {
+  listId: string | null;
+  initialQuery: string | undefined;
+}
+
+export function AddPlaceScreen({ listId, initialQuery }: AddPlaceScreenProps) {
   const { submitEdit } = useSyncEngine();
   const savedPlaces = usePlaces();
   const [newPlace, setNewPlace] = useState<PlaceDetails>();
@@ -40,6 +45,7 @@ export function AddPlaceScreen({ listId }: { listId: string | null }) {
   return (
     <Screen title="Add a place">
       <PlacePicker
+        initialQuery={initialQuery}
         extraRow={
           <Row
             leading={<Icon glyph={Link} color="tint" />}

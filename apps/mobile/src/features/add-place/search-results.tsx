@@ -1,8 +1,9 @@
-import type { Coordinates } from '@restaurant-list/core/geo';
+import { getDistanceMeters, type Coordinates } from '@restaurant-list/core/geo';
 import type { PlaceDetails } from '@restaurant-list/core/place';
 import { toPlaceDetails } from '@restaurant-list/core/place-search';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { View } from 'react-native';
 import { usePlacesById } from '../../data/collection-hooks';
 import { OFFLINE_MESSAGE, useIsOnline } from '../../data/connectivity';
 import { getErrorMessage } from '../../data/error-message';
@@ -14,6 +15,8 @@ import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
+import { DistanceLabel } from '../location/distance-label';
+import { useLocation } from '../location/use-location';
 import { usePlaceSearch } from './use-place-search';
 
 interface SearchResultsProps {
@@ -24,6 +27,7 @@ interface SearchResultsProps {
 
 export function SearchResults({ query, locationBias, onPick }: SearchResultsProps) {
   const isOnline = useIsOnline();
+  const { location } = useLocation();
   const savedPlaces = usePlacesById();
   const { data, error, refetch } = usePlaceSearch(query, locationBias);
 
@@ -53,11 +57,16 @@ export function SearchResults({ query, locationBias, onPick }: SearchResultsProp
               title={result.name}
               subtitle={joinDetails(result.type, result.address || result.neighbourhood)}
               trailing={
-                savedPlaces.has(result.id) && (
-                  <Text variant="label" color="success">
-                    Saved
-                  </Text>
-                )
+                <View>
+                  {savedPlaces.has(result.id) && (
+                    <Text variant="label" color="success">
+                      Saved
+                    </Text>
+                  )}
+                  {location && (
+                    <DistanceLabel distanceMeters={getDistanceMeters(location, result)} />
+                  )}
+                </View>
               }
               onPress={() => onPick(toPlaceDetails(result))}
             />

@@ -48,6 +48,11 @@ export function CodeForm({ challenge, onSignedIn, onCancel }: CodeFormProps) {
   });
   const submitForm = () => void handleSubmit(({ code }) => verification.mutate(code))();
 
+  function verifyCodeIfComplete(text: string) {
+    const { data: code } = signInCodeSchema.safeParse(text);
+    if (code && !verification.isPending) verification.mutate(code);
+  }
+
   return (
     <>
       {joinToken !== undefined && (
@@ -66,7 +71,7 @@ export function CodeForm({ challenge, onSignedIn, onCancel }: CodeFormProps) {
         autoComplete="one-time-code"
         autoFocus
         error={getSignInErrorMessage(verification.error ?? codeRequest.error)}
-        onSubmitEditing={submitForm}
+        onChangeText={verifyCodeIfComplete}
       />
       <Button label="Sign in" isLoading={verification.isPending} onPress={submitForm} />
       <Button

@@ -20,6 +20,7 @@ import { WelcomeHero } from './welcome-hero';
 
 // Anything else, such as `//example.com`, would redirect to another site.
 const APP_PATH_PATTERN = /^\/\w/;
+const SHARED_LINK_PATH_PATTERN = /^\/(s|join)\//;
 
 export function SignInScreen({ returnPath = '' }: { returnPath?: string }) {
   const styles = useStyles();
@@ -52,7 +53,7 @@ export function SignInScreen({ returnPath = '' }: { returnPath?: string }) {
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <ScrollContent>
           <DeletionNotice />
-          <WelcomeHero />
+          <WelcomeHero hasSharedLink={SHARED_LINK_PATH_PATTERN.test(destination)} />
           <View style={styles.form}>
             {challenge === undefined ? (
               <>

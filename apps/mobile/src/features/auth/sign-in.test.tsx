@@ -32,7 +32,6 @@ test('a phone keeps the session token in secure storage', async () => {
   fireEvent.changeText(await screen.findByLabelText('Email'), 'ada@example.com');
   fireEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
   fireEvent.changeText(await screen.findByLabelText('Code'), '12345678');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
   await screen.findByText('Profile');
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
@@ -105,7 +104,6 @@ describe('Sign in with Apple', () => {
 
     await pressAppleButton();
     fireEvent.changeText(await screen.findByLabelText('Code'), '12345678');
-    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
     await screen.findByText('Profile');
 
     expect(handleJoin.mock.lastCall).toMatchObject([

@@ -10,7 +10,7 @@ const BADGE_ROWS: Cuisine[][] = [
   ['cafe', 'italian', 'chinese'],
 ];
 
-export function WelcomeHero() {
+export function WelcomeHero({ hasSharedLink }: { hasSharedLink: boolean }) {
   return (
     <View style={styles.hero}>
       {BADGE_ROWS.map((cuisines, rowIndex) => (
@@ -24,7 +24,9 @@ export function WelcomeHero() {
         Restaurant List
       </Text>
       <Text color="secondaryText" align="center">
-        Every tip you meant to remember, on one map.
+        {hasSharedLink
+          ? 'Someone shared a list with you. Sign in to open it.'
+          : 'Every tip you meant to remember, on one map.'}
       </Text>
     </View>
   );

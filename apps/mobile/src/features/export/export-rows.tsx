@@ -14,7 +14,7 @@ import { saveFile } from './save-file';
 const FORMATS = {
   geojson: {
     title: 'Export everything',
-    subtitle: 'GeoJSON that imports back',
+    subtitle: 'A backup you can import again',
     glyph: Download,
     mimeType: 'application/geo+json',
     formatText: (text: string) => text,

@@ -59,7 +59,11 @@ export function CandidateReview({ job }: { job: ImportJob }) {
       title="Review"
       headerActions={
         candidates.length >= MIN_BULK_SELECTION_COUNT && (
-          <Button label={hasSelection ? 'Clear' : 'Tick all'} variant="plain" onPress={toggleAll} />
+          <Button
+            label={hasSelection ? 'Untick all' : 'Tick all'}
+            variant="plain"
+            onPress={toggleAll}
+          />
         )
       }
       footer={

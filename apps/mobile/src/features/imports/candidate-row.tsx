@@ -4,12 +4,14 @@ import { isSameRestaurant } from '@restaurant-list/core/same-restaurant';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { usePlaces } from '../../data/collection-hooks';
 import { CheckboxMark } from '../../ui/checkbox-mark';
 import { CuisineIcon } from '../../ui/cuisine-icon';
 import { formatCount, joinDetails } from '../../ui/format';
 import { Icon } from '../../ui/icon';
+import { Pressable } from '../../ui/pressable';
+import { Quote } from '../../ui/quote';
 import { Text } from '../../ui/text';
 import { commonStyles, createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from '../../ui/theme';
 
@@ -56,9 +58,7 @@ export function CandidateRow({ candidate, onToggle, onChangeMatch }: CandidateRo
           )}
           {Boolean(excerpt) && (
             <View style={styles.excerpt}>
-              <Text variant="footnote" color="secondaryText" numberOfLines={3}>
-                {excerpt}
-              </Text>
+              <Quote text={excerpt} />
             </View>
           )}
         </View>
@@ -114,12 +114,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.fill,
   },
   labels: { flex: 1 },
-  excerpt: {
-    marginTop: spacing.sm,
-    paddingLeft: spacing.sm,
-    borderLeftWidth: 2,
-    borderLeftColor: colors.separator,
-  },
+  excerpt: { marginTop: spacing.sm },
   action: {
     flexDirection: 'row',
     alignItems: 'center',

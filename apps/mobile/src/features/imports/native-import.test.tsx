@@ -80,7 +80,6 @@ test('a link shared while signed out is imported once, after sign-in', async () 
   fireEvent.changeText(await screen.findByLabelText('Email'), 'ada@example.com');
   fireEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
   fireEvent.changeText(await screen.findByLabelText('Code'), '12345678');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
   await screen.findByText('Nonna');
 
   expect(handleImport.mock.calls).toMatchObject([[{ body: { kind: 'social', input: POST_URL } }]]);

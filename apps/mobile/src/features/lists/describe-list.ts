@@ -24,5 +24,7 @@ export function describeEntry(item: PlaceItem, list: List, userId: string): stri
   ];
   const author = authors.find(({ id }) => id === item.addedBy);
   const authorName = author ? author.displayName || 'a member' : 'a former member';
-  return joinDetails(describeProgress(item), `Added by ${authorName}`);
+  // "Saved" is implied by "Added by you".
+  const isProgressImplied = item.addedBy === userId && item.rating === undefined;
+  return joinDetails(!isProgressImplied && describeProgress(item), `Added by ${authorName}`);
 }

@@ -1,5 +1,6 @@
 import { DEFAULT_LIST_EMOJI } from '@restaurant-list/core/list';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
+import { Pressable } from '../../ui/pressable';
 import { commonStyles, createStylesHook, radii } from '../../ui/theme';
 
 const EMOJIS = [

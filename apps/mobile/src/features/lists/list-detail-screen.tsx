@@ -6,6 +6,7 @@ import { useEntries, useList, useUser } from '../../data/collection-hooks';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { useIsScrolledPast } from '../../ui/use-is-scrolled-past';
 import { CollectionEmptyState } from '../places/collection-empty-state';
 import { PlaceBrowser } from '../saved-search/place-browser';
 import { SelectableScreen } from '../saved-search/selectable-screen';
@@ -17,6 +18,9 @@ import { describeEntry } from './describe-list';
 import { EditListButton } from './edit-list-button';
 import { ListHeading } from './list-heading';
 
+/** The scroll offset at which the list's name leaves the screen and moves into the header. */
+const NAME_OFFSET = 44;
+
 export function ListDetailScreen({ listId }: { listId: string }) {
   const list = useList(listId);
   return list ? <StoredListScreen key={listId} list={list} /> : <MissingListScreen />;
@@ -26,13 +30,14 @@ function StoredListScreen({ list }: { list: List }) {
   const user = useUser();
   const entries = useEntries(list.id);
   const browser = usePlaceBrowser(entries);
+  const { isScrolledPast, handleScroll } = useIsScrolledPast(NAME_OFFSET);
   const isOwner = list.role === 'owner';
   const isEditable = list.role !== 'follower';
   return (
     <SelectableScreen
       browser={browser}
       list={list}
-      title={browser.isMapRequested ? list.name : 'List'}
+      title={browser.isMapRequested || isScrolledPast ? list.name : 'List'}
       headerActions={
         isOwner && (
           <>
@@ -62,6 +67,7 @@ function StoredListScreen({ list }: { list: List }) {
             }
           />
         }
+        onScroll={handleScroll}
         getFootnote={(item) => describeEntry(item, list, user.id)}
       />
     </SelectableScreen>

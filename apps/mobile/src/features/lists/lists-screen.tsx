@@ -15,8 +15,9 @@ import { ScrollContent } from '../../ui/scroll-content';
 import { Section } from '../../ui/section';
 import { TabScreen } from '../../ui/tab-screen';
 import { spacing } from '../../ui/theme';
+import { DEVICE_DISTANCE_UNIT } from '../location/distance-unit';
+import { formatDistance } from '../location/format-distance';
 import { CollectionEmptyState } from '../places/collection-empty-state';
-import { formatDistance } from '../places/describe-place';
 import { SortChip } from '../saved-search/sort-chip';
 import { useSortOrder } from '../saved-search/use-sort-order';
 import { useViewer } from '../saved-search/use-viewer';
@@ -64,7 +65,9 @@ export function ListsScreen() {
             glyph={ListPlus}
             title="No lists yet"
             message="Start one for a trip, a craving or date nights, then share it with friends."
-          />
+          >
+            <Button label="Start a list" onPress={openSheet} />
+          </CollectionEmptyState>
         ) : (
           <View style={styles.sortBar}>
             <SortChip {...sortControl} />
@@ -118,7 +121,7 @@ function ListRow({ item, sortOrder }: { item: ListItem; sortOrder: SortOrder }) 
         formatCount(placeCount, 'place'),
         sortOrder === 'distance' &&
           distanceMeters !== undefined &&
-          `nearest ${formatDistance(distanceMeters)}`,
+          `nearest ${formatDistance(distanceMeters, DEVICE_DISTANCE_UNIT)}`,
         visitedCount > 0 && `${visitedCount.toLocaleString()} visited`,
         list.role !== 'owner' && describeOwner(list),
       )}

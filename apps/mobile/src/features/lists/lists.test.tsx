@@ -63,7 +63,7 @@ test('the collaborative switch takes a free user to the Paywall', async () => {
   await renderList('owner', '/my-lists');
   await pressButton('New list');
 
-  fireEvent(screen.getByLabelText('Collaborative'), 'valueChange', true);
+  fireEvent.press(screen.getByRole('switch', { name: /Collaborative/ }));
 
   expect(screen).toHavePathname('/paywall');
 });

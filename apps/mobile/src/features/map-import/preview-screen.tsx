@@ -62,7 +62,7 @@ export function PreviewScreen({ job, source }: { job: ImportJob; source: MapSour
       headerActions={
         placeCount > 1 && (
           <Button
-            label={isAllSelected ? 'Clear' : 'Tick all'}
+            label={isAllSelected ? 'Untick all' : 'Tick all'}
             variant="plain"
             onPress={toggleAll}
           />

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 export const NEIGHBOURHOOD_ZOOM = 13;
 export const STREET_ZOOM = 15;
+export const BUILDING_ZOOM = 17;
 export const MAX_ZOOM = 19;
 
 export const cameraSchema = coordinatesSchema.extend({ zoom: z.number() });

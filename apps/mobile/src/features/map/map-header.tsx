@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Pressable, View } from 'react-native';
+import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
@@ -14,18 +15,20 @@ export function MapHeader() {
     <View style={styles.header}>
       <Pressable
         role="button"
+        aria-label="Search your places"
         onPress={() => router.push({ pathname: '/saved', params: { focus: 'search' } })}
-        style={({ pressed }) => [styles.search, pressed && commonStyles.pressed]}
+        style={({ pressed }) => [styles.capsule, styles.search, pressed && commonStyles.pressed]}
       >
         <Icon glyph={Search} color="secondaryText" />
         <Text color="secondaryText" numberOfLines={1} style={styles.searchLabel}>
-          Search your places
+          Search
         </Text>
       </Pressable>
-      <IconButton
-        isFloating
+      <Button
         label="Import"
         glyph={Sparkles}
+        variant="plain"
+        style={styles.capsule}
         onPress={() => router.push('/import')}
       />
       <IconButton isFloating label="Add" glyph={Plus} onPress={() => router.push('/add')} />
@@ -36,20 +39,18 @@ export function MapHeader() {
 const useStyles = createStylesHook((colors) => ({
   header: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  search: {
+  capsule: {
     ...commonStyles.floating,
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: spacing.md,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
+  search: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   searchLabel: { flex: 1 },
 }));

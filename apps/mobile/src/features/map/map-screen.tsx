@@ -12,14 +12,18 @@ import {
 } from '../../data/collection-hooks';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { SplitView } from '../../ui/split-view';
 import { spacing } from '../../ui/theme';
+import { useIsWide } from '../../ui/use-is-wide';
+import { openPlace } from '../places/open-place';
 import { SuggestionsButton } from '../suggestions/suggestions-button';
-import { NEIGHBOURHOOD_ZOOM } from './camera';
+import { BUILDING_ZOOM, NEIGHBOURHOOD_ZOOM } from './camera';
 import { FilterChips } from './filter-chips';
 import { FirstPlaceCard } from './first-place-card';
 import { LocateButton } from './locate-button';
 import { EMPTY_FILTER, filterPlaces, type MapFilter } from './map-filter';
 import { MapHeader } from './map-header';
+import { MapSidebar } from './map-sidebar';
 import { SelectableMap } from './selectable-map';
 import { useAddedPlacesEffect } from './use-added-places-effect';
 import { useMapCamera } from './use-map-camera';
@@ -27,6 +31,7 @@ import { useValueWhileFocused } from './use-value-while-focused';
 
 export function MapScreen() {
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   const hasSynced = useHasSynced();
   const lists = useLists();
   const savedPlaces = useValueWhileFocused(usePlaces());
@@ -34,6 +39,7 @@ export function MapScreen() {
   const entriesByListId = useValueWhileFocused(useEntriesByListId());
   const { cameraTarget, moveCamera, recordCamera } = useMapCamera(savedPlaces);
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
   const isListRemoved = filter.listId !== null && !lists.some(({ id }) => id === filter.listId);
   if (isListRemoved) setFilter({ ...filter, listId: null });
@@ -51,6 +57,7 @@ export function MapScreen() {
   );
   const isEmpty = savedPlaces.length === 0 && filter.listId === null;
   const hasPlacesOrLists = savedPlaces.length > 0 || lists.length > 0;
+  const hasSidebar = isWide && !isEmpty;
 
   useAddedPlacesEffect((addedPlaces) => {
     setFilter(EMPTY_FILTER);
@@ -65,18 +72,28 @@ export function MapScreen() {
     if (listPlaces.length > 0) moveCamera(listPlaces);
   }
 
-  return (
+  function showPlace({ providerPlaceId, lat, lng }: PlaceRef) {
+    setSelectedIds([providerPlaceId]);
+    moveCamera({ lat, lng, zoom: BUILDING_ZOOM });
+  }
+
+  const header = (
+    <View style={{ marginTop: insets.top + spacing.md }}>
+      {!isEmpty && <MapHeader />}
+      {hasPlacesOrLists && <FilterChips filter={filter} onChange={changeFilter} />}
+    </View>
+  );
+  const sidebar = <MapSidebar header={header} places={visiblePlaces} onSelectPlace={showPlace} />;
+  const map = (
     <SelectableMap
       places={visiblePlaces}
       cameraTarget={cameraTarget}
       onCameraChange={recordCamera}
       onZoomToCluster={moveCamera}
-      header={
-        <View style={{ marginTop: insets.top + spacing.md }}>
-          {!isEmpty && <MapHeader />}
-          {hasPlacesOrLists && <FilterChips filter={filter} onChange={changeFilter} />}
-        </View>
-      }
+      selectedIds={selectedIds}
+      onSelect={setSelectedIds}
+      onOpenItem={({ place }) => openPlace(place.providerPlaceId)}
+      header={!hasSidebar && header}
       footer={
         <>
           <View style={styles.controls}>
@@ -87,22 +104,18 @@ export function MapScreen() {
           </View>
           {isEmpty && hasSynced && <FirstPlaceCard />}
           {!isEmpty && visiblePlaces.length === 0 && (
-            <Banner
-              glyph={SearchX}
-              message="No places match"
-              action={
-                <Button
-                  label="Clear filters"
-                  variant="plain"
-                  onPress={() => setFilter(EMPTY_FILTER)}
-                />
-              }
-            />
+            <NoMatchesBanner onClearFilters={() => setFilter(EMPTY_FILTER)} />
           )}
         </>
       }
     />
   );
+  return <SplitView list={hasSidebar && sidebar} map={map} />;
+}
+
+function NoMatchesBanner({ onClearFilters }: { onClearFilters: () => void }) {
+  const action = <Button label="Clear filters" variant="plain" onPress={onClearFilters} />;
+  return <Banner glyph={SearchX} message="No places match" action={action} />;
 }
 
 const styles = StyleSheet.create({

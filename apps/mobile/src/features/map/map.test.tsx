@@ -19,7 +19,7 @@ async function renderMap() {
       }),
     },
   });
-  fireEvent(await screen.findByText('Search your places'), 'layout', {
+  fireEvent(await screen.findByLabelText('Search your places'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 760 } },
   });
   await screen.findByLabelText('Map with 1 place');

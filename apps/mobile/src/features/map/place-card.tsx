@@ -1,13 +1,23 @@
 import type { PlaceRef } from '@restaurant-list/core/place';
+import type { PlaceItem } from '@restaurant-list/core/place-item';
+import { PlaceSummary } from '../places/place-summary';
+import { PlaceRow } from '../saved-search/place-row';
 import { FloatingCard } from './floating-card';
-import { PlaceSummaryRow } from './place-summary-row';
+import { useMarkerItems } from './use-marker-items';
 
-/** Shows the selected marker's place, or every place that shares its position. */
-export function PlaceCard({ places }: { places: readonly PlaceRef[] }) {
+export interface PlaceCardProps {
+  places: readonly PlaceRef[];
+  onOpenItem: (item: PlaceItem) => void;
+}
+
+/** Shows the selected marker's place, or a row for every place that shares its position. */
+export function PlaceCard({ places, onOpenItem }: PlaceCardProps) {
+  const items = useMarkerItems(places);
+  const ItemView = items.length === 1 ? PlaceSummary : PlaceRow;
   return (
     <FloatingCard>
-      {places.map((place) => (
-        <PlaceSummaryRow key={place.providerPlaceId} placeRef={place} />
+      {items.map((item) => (
+        <ItemView key={item.place.providerPlaceId} item={item} onPress={() => onOpenItem(item)} />
       ))}
     </FloatingCard>
   );

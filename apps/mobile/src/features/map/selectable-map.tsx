@@ -1,12 +1,14 @@
-import type { PlaceRef } from '@restaurant-list/core/place';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { Camera } from './camera';
 import type { MapPress } from './canvas/map-press';
 import { MapView, type MapViewProps } from './map-view';
-import { PlaceCard } from './place-card';
+import { PlaceCard, type PlaceCardProps } from './place-card';
 
-interface SelectableMapProps extends Omit<MapViewProps, 'selection' | 'onPress'> {
-  places: readonly PlaceRef[];
+interface SelectableMapProps
+  extends Omit<MapViewProps, 'places' | 'selection' | 'onPress'>, PlaceCardProps {
+  /** The `providerPlaceId`s of the selected marker. */
+  selectedIds: readonly string[];
+  onSelect: (providerPlaceIds: string[]) => void;
   onZoomToCluster: (camera: Camera) => void;
 }
 
@@ -14,18 +16,20 @@ interface SelectableMapProps extends Omit<MapViewProps, 'selection' | 'onPress'>
 export function SelectableMap({
   places,
   footer,
+  selectedIds,
+  onSelect,
+  onOpenItem,
   onZoomToCluster,
   ...mapProps
 }: SelectableMapProps) {
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
-  const selectedPlaces = useMemo(
-    () => places.filter((place) => selectedIds.has(place.providerPlaceId)),
-    [places, selectedIds],
-  );
+  const selectedPlaces = useMemo(() => {
+    const selectedIdSet = new Set(selectedIds);
+    return places.filter((place) => selectedIdSet.has(place.providerPlaceId));
+  }, [places, selectedIds]);
 
   function handlePress(press: MapPress) {
     if (press.kind === 'zoom') onZoomToCluster(press.camera);
-    else setSelectedIds(new Set(press.providerPlaceIds));
+    else onSelect(press.providerPlaceIds);
   }
 
   return (
@@ -33,7 +37,13 @@ export function SelectableMap({
       {...mapProps}
       places={places}
       selection={selectedPlaces[0]}
-      footer={selectedPlaces.length > 0 ? <PlaceCard places={selectedPlaces} /> : footer}
+      footer={
+        selectedPlaces.length > 0 ? (
+          <PlaceCard places={selectedPlaces} onOpenItem={onOpenItem} />
+        ) : (
+          footer
+        )
+      }
       onPress={handlePress}
     />
   );

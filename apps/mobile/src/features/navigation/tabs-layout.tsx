@@ -6,14 +6,24 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type Glyph } from '../../ui/icon';
 import { useColors } from '../../ui/theme';
+import { useIsWide } from '../../ui/use-is-wide';
 import { useUnreadActivityCount } from '../activity/use-unread-activity-count';
 
 const TAB_BAR_HEIGHT = 56;
 
+const SIDE_RAIL_OPTIONS = {
+  tabBarPosition: 'left',
+  tabBarVariant: 'material',
+} as const;
+
 export function TabsLayout() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   const unreadCount = useUnreadActivityCount();
+  const layoutOptions = isWide
+    ? { ...SIDE_RAIL_OPTIONS, tabBarActiveBackgroundColor: colors.tintFill }
+    : { tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom } };
   return (
     <Tabs
       screenOptions={{
@@ -21,7 +31,8 @@ export function TabsLayout() {
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarBadgeStyle: { color: colors.onTint },
         tabBarLabelStyle: { fontSize: 12, fontWeight: '600' },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarLabelPosition: 'below-icon',
+        ...layoutOptions,
       }}
     >
       <Tabs.Screen name="index" options={getTabOptions('Map', MapIcon)} />

@@ -1,11 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useHasSynced } from '../../data/collection-hooks';
 import { OFFLINE_MESSAGE, useIsOnline } from '../../data/connectivity';
 import { EmptyState } from '../../ui/empty-state';
-import { Spinner } from '../../ui/spinner';
-import { spacing } from '../../ui/theme';
+import { LoadingState } from '../../ui/loading-state';
 
 /** An EmptyState that waits for the first download, before which emptiness is unknown. */
 export function CollectionEmptyState(props: ComponentProps<typeof EmptyState>) {
@@ -14,9 +12,7 @@ export function CollectionEmptyState(props: ComponentProps<typeof EmptyState>) {
   if (hasSynced) return <EmptyState {...props} />;
 
   return isOnline ? (
-    <View style={styles.loading}>
-      <Spinner size="large" />
-    </View>
+    <LoadingState />
   ) : (
     <EmptyState
       glyph={CloudOff}
@@ -25,7 +21,3 @@ export function CollectionEmptyState(props: ComponentProps<typeof EmptyState>) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  loading: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
-});

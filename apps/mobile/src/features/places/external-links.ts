@@ -1,3 +1,4 @@
+import type { Coordinates } from '@restaurant-list/core/geo';
 import type { PlaceRef } from '@restaurant-list/core/place';
 import { Linking, Platform } from 'react-native';
 import { showErrorToast } from '../../ui/toast';
@@ -11,6 +12,12 @@ export function getMapsUrl({ name, lat, lng }: PlaceRef): string {
     android: `geo:0,0?q=${lat},${lng}(${geoLabel})`,
     default: `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`,
   });
+}
+
+export function getDirectionsUrl({ lat, lng }: Coordinates): string {
+  return Platform.OS === 'ios'
+    ? `https://maps.apple.com/?daddr=${lat},${lng}`
+    : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`;
 }
 
 /** Datasets often omit the scheme. Prefixing one also disarms a scheme such as `javascript:`. */

@@ -17,6 +17,7 @@ import { ScrollContent } from '../../ui/scroll-content';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { useIsScrolledPast } from '../../ui/use-is-scrolled-past';
 import { navigateBack } from '../navigation/back-button';
 import { RatingBadge } from '../visits/rating-stars';
 import { VisitSection } from '../visits/visit-section';
@@ -29,6 +30,9 @@ import { PlaceHeader } from './place-header';
 import { PlaceListSection } from './place-list-section';
 import { TipSection } from './tip-section';
 import { MissingPlaceScreen, UnsavedPlaceScreen } from './unsaved-place-screen';
+
+/** The scroll offset at which the place's name leaves the screen and moves into the header. */
+const NAME_OFFSET = 130;
 
 export function PlaceDetailScreen({ providerPlaceId }: { providerPlaceId: string }) {
   const place = usePlace(providerPlaceId);
@@ -54,15 +58,16 @@ function SavedPlaceScreen({ place }: { place: Place }) {
   const visits = sortVisits(
     useVisits().filter((visit) => visit.providerPlaceId === providerPlaceId),
   );
+  const { isScrolledPast, handleScroll } = useIsScrolledPast(NAME_OFFSET);
   const [openModal, setOpenModal] = useState<'visit' | 'delete'>();
   const closeModal = () => setOpenModal(undefined);
 
   return (
     <Screen
-      title="Place"
+      title={isScrolledPast ? place.name : 'Place'}
       footer={<Button label="Log visit" onPress={() => setOpenModal('visit')} />}
     >
-      <ScrollContent>
+      <ScrollContent onScroll={handleScroll}>
         <PlaceHeader place={place}>
           <VisitTotals visits={visits} />
         </PlaceHeader>

@@ -104,7 +104,7 @@ test('the cuisine can be changed', async () => {
 test('a place can be marked closed', async () => {
   await renderPlace();
 
-  fireEvent(await screen.findByLabelText('Permanently closed'), 'valueChange', true);
+  fireEvent.press(await screen.findByRole('switch', { name: 'Permanently closed' }));
 
   expect(await screen.findByText('Closed · Italian · Monti')).toBeOnTheScreen();
 });

@@ -21,6 +21,7 @@ interface PlaceHeaderProps {
 
 export function PlaceHeader({ place, children }: PlaceHeaderProps) {
   const { name, cuisine, address = '', website = '', phone = '' } = place;
+  const description = describePlace(place);
   return (
     <View style={styles.header}>
       <View style={styles.summary}>
@@ -34,7 +35,7 @@ export function PlaceHeader({ place, children }: PlaceHeaderProps) {
         >
           {name}
         </Text>
-        <Text align="center">{describePlace(place)}</Text>
+        {description !== '' && <Text align="center">{description}</Text>}
         {address !== '' && (
           <Text variant="subhead" color="secondaryText" align="center" selectable>
             {address}

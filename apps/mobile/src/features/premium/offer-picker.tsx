@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Offer } from '../../data/subscriptions';
 import { CheckboxMark } from '../../ui/checkbox-mark';
+import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { createStylesHook, radii, spacing } from '../../ui/theme';
 import { describePrice, describeSaving, getTermName } from './offer-text';

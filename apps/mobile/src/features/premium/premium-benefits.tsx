@@ -2,10 +2,10 @@ import { FREE_IMPORT_CAP, FREE_LIST_CAP } from '@restaurant-list/core/plan';
 import List from 'lucide-react-native/icons/list';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
-import { View } from 'react-native';
-import { Icon } from '../../ui/icon';
+import { StyleSheet, View } from 'react-native';
+import { IconBadge } from '../../ui/icon-badge';
 import { Text } from '../../ui/text';
-import { createStylesHook, radii, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 
 const BENEFITS = [
   { glyph: List, title: 'Unlimited lists', detail: `The free plan has ${FREE_LIST_CAP}` },
@@ -18,7 +18,6 @@ const BENEFITS = [
 ];
 
 export function PremiumBenefits() {
-  const styles = useStyles();
   return (
     <View style={styles.container}>
       <Text role="heading" variant="largeTitle">
@@ -26,9 +25,7 @@ export function PremiumBenefits() {
       </Text>
       {BENEFITS.map(({ glyph, title, detail }) => (
         <View key={title} style={styles.benefit}>
-          <View style={styles.badge}>
-            <Icon glyph={glyph} color="tint" />
-          </View>
+          <IconBadge glyph={glyph} />
           <View style={styles.labels}>
             <Text variant="headline">{title}</Text>
             <Text variant="subhead" color="secondaryText">
@@ -41,9 +38,8 @@ export function PremiumBenefits() {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   container: { gap: spacing.lg },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  badge: { padding: spacing.md, borderRadius: radii.round, backgroundColor: colors.tintFill },
   labels: { flex: 1 },
-}));
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
@@ -28,7 +28,7 @@ export function ProfileScreen() {
           />
           <Row
             title="Year in Review"
-            leading={<Icon glyph={Sparkles} color="tint" />}
+            leading={<Icon glyph={PartyPopper} color="tint" />}
             hasChevron
             onPress={() => router.push('/year-in-review')}
           />

@@ -1,13 +1,11 @@
-import UserRound from 'lucide-react-native/icons/user-round';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePlacesById, useUser, useVisits } from '../../data/collection-hooks';
-import { Icon } from '../../ui/icon';
+import { Avatar } from '../../ui/avatar';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { createStylesHook, radii, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 
 export function ProfileSummary() {
-  const styles = useStyles();
   const { displayName, email } = useUser();
   const placeCount = usePlacesById().size;
   const visits = useVisits();
@@ -15,9 +13,7 @@ export function ProfileSummary() {
   return (
     <Section>
       <View style={styles.identity}>
-        <View style={styles.avatar}>
-          <Icon glyph={UserRound} color="tint" size={28} />
-        </View>
+        <Avatar displayName={displayName} size={52} />
         <View style={styles.fill}>
           <Text variant="title" numberOfLines={2}>
             {displayName || 'Your account'}
@@ -37,7 +33,6 @@ export function ProfileSummary() {
 }
 
 function Total({ label, count }: { label: string; count: number }) {
-  const styles = useStyles();
   return (
     <View accessible style={styles.fill}>
       <Text variant="title" align="center">
@@ -50,9 +45,8 @@ function Total({ label, count }: { label: string; count: number }) {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  avatar: { padding: spacing.md, borderRadius: radii.round, backgroundColor: colors.tintFill },
   totals: { flexDirection: 'row', padding: spacing.md },
   fill: { flex: 1 },
-}));
+});

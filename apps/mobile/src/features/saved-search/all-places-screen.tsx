@@ -22,6 +22,12 @@ export function AllPlacesScreen({ autoFocusSearch }: { autoFocusSearch: boolean 
         browser={browser}
         isSelectable
         autoFocusSearch={autoFocusSearch}
+        noMatchesAction={
+          <Button
+            label="Search all restaurants"
+            onPress={() => router.push({ pathname: '/add', params: { query: browser.query } })}
+          />
+        }
         emptyState={
           <CollectionEmptyState
             glyph={Bookmark}

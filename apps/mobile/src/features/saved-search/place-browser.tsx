@@ -1,10 +1,12 @@
 import type { PlaceItem } from '@restaurant-list/core/place-item';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { GroupedItem } from '../../ui/grouped-item';
+import { SplitView } from '../../ui/split-view';
 import { spacing } from '../../ui/theme';
+import { useIsWide } from '../../ui/use-is-wide';
 import { VirtualList } from '../../ui/virtual-list';
 import { PlaceMap } from '../map/place-map';
 import { openPlace } from '../places/open-place';
@@ -13,18 +15,18 @@ import { PlaceRow } from './place-row';
 import { SortChip } from './sort-chip';
 import type { PlaceBrowserState } from './use-place-browser';
 
-const MIN_SPLIT_VIEW_WIDTH = 900;
-const SIDEBAR_WIDTH = 420;
-
 interface PlaceBrowserProps {
   browser: PlaceBrowserState;
   /** Scrolls with the rows, above the search field. */
   header?: ReactNode;
   emptyState: ReactElement;
+  /** A button for when the search finds nothing. */
+  noMatchesAction?: ReactNode;
   isSelectable?: boolean;
   autoFocusSearch?: boolean;
   getFootnote?: (item: PlaceItem) => string;
   onOpenItem?: (item: PlaceItem) => void;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** Searchable, sortable rows of places. The map replaces them on request, or sits beside them. */
@@ -32,17 +34,20 @@ export function PlaceBrowser({
   browser,
   header,
   emptyState,
+  noMatchesAction,
   isSelectable = false,
   autoFocusSearch,
   getFootnote,
   onOpenItem = (item) => openPlace(item.place.providerPlaceId),
+  onScroll,
 }: PlaceBrowserProps) {
   const { query, setQuery, sortControl, selection, allItems, matchingItems } = browser;
   const { isMapRequested, setIsMapRequested } = browser;
   const { selectedIds, toggleId } = selection;
-  const isWide = useWindowDimensions().width >= MIN_SPLIT_VIEW_WIDTH;
+  const isWide = useIsWide();
   const hasPlaces = allItems.length > 0;
   const mapChip = <MapChip isMapShown={isMapRequested} onChange={setIsMapRequested} />;
+  const map = <ItemMap items={matchingItems} onOpenItem={onOpenItem} />;
 
   if (isMapRequested && hasPlaces && !isWide) {
     return (
@@ -50,7 +55,7 @@ export function PlaceBrowser({
         <PlaceBrowserToolbar query={query} onChangeQuery={setQuery}>
           {mapChip}
         </PlaceBrowserToolbar>
-        <ItemMap items={matchingItems} />
+        {map}
       </>
     );
   }
@@ -79,52 +84,48 @@ export function PlaceBrowser({
     );
   }
 
-  const isSplit = isWide && hasPlaces;
-  return (
-    <View style={styles.panes}>
-      <View style={isSplit ? styles.sidebar : styles.fill}>
-        <VirtualList
-          data={matchingItems}
-          renderItem={renderItem}
-          // Rows hold no state, so a sort or search updates them instead of remounting them.
-          keyExtractor={(_, index) => String(index)}
-          ListHeaderComponent={
-            <>
-              {header}
-              {hasPlaces && toolbar}
-            </>
-          }
-          ListEmptyComponent={hasPlaces ? <NoMatches /> : emptyState}
-          contentContainerStyle={styles.content}
-        />
-      </View>
-      {isSplit && <ItemMap items={matchingItems} />}
-    </View>
+  const list = (
+    <VirtualList
+      data={matchingItems}
+      renderItem={renderItem}
+      // Rows hold no state, so a sort or search updates them instead of remounting them.
+      keyExtractor={(_, index) => String(index)}
+      ListHeaderComponent={
+        <>
+          {header}
+          {hasPlaces && toolbar}
+        </>
+      }
+      ListEmptyComponent={hasPlaces ? <NoMatches>{noMatchesAction}</NoMatches> : emptyState}
+      contentContainerStyle={styles.content}
+      onScroll={onScroll}
+    />
   );
+  return <SplitView list={list} map={isWide && hasPlaces && map} />;
 }
 
-function ItemMap({ items }: { items: PlaceItem[] }) {
+interface ItemMapProps {
+  items: PlaceItem[];
+  onOpenItem: (item: PlaceItem) => void;
+}
+
+function ItemMap({ items, onOpenItem }: ItemMapProps) {
   const places = useMemo(() => items.map((item) => item.place), [items]);
-  return (
-    <View style={styles.fill}>
-      <PlaceMap places={places} />
-    </View>
-  );
+  return <PlaceMap places={places} onOpenItem={onOpenItem} />;
 }
 
-function NoMatches() {
+function NoMatches({ children }: { children: ReactNode }) {
   return (
     <EmptyState
       glyph={SearchX}
       title="No matches"
       message="Try a name, a dish from your notes, a cuisine or a neighbourhood."
-    />
+    >
+      {children}
+    </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-  fill: { flex: 1 },
-  sidebar: { width: SIDEBAR_WIDTH },
   content: { paddingBottom: spacing.xl },
 });

@@ -1,23 +1,26 @@
 import type { PlaceItem } from '@restaurant-list/core/place-item';
 import { findRelevantRemark } from '@restaurant-list/core/saved-search';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { CheckboxMark } from '../../ui/checkbox-mark';
 import { CuisineIcon } from '../../ui/cuisine-icon';
+import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { commonStyles, createStylesHook, spacing } from '../../ui/theme';
-import { describePlace, formatDistance } from '../places/describe-place';
+import { DistanceLabel } from '../location/distance-label';
+import { describePlace } from '../places/describe-place';
 import { SaveEntryButton } from '../sharing/save-entry-button';
 import { RatingBadge } from '../visits/rating-stars';
 
-interface PlaceRowProps {
-  item: PlaceItem;
-  /** Chooses which note or tip the row quotes. */
-  query: string;
-  footnote: string | undefined;
+export interface PlaceRowProps {
+  item: Pick<PlaceItem, 'place' | 'isSaved'> &
+    Partial<Pick<PlaceItem, 'rating' | 'distanceMeters'>>;
+  /** Chooses which note or tip the row quotes. When undefined, the row quotes none. */
+  query?: string;
+  footnote?: string;
   /** Undefined outside selection mode. */
-  isSelected: boolean | undefined;
+  isSelected?: boolean;
   onPress: () => void;
-  onLongPress: (() => void) | undefined;
+  onLongPress?: () => void;
 }
 
 export function PlaceRow({
@@ -30,7 +33,8 @@ export function PlaceRow({
 }: PlaceRowProps) {
   const styles = useStyles();
   const { place, isSaved, rating, distanceMeters } = item;
-  const remark = findRelevantRemark(place, query);
+  const description = describePlace(place);
+  const remark = query === undefined ? undefined : findRelevantRemark(place, query);
   const isSelecting = isSelected !== undefined;
   return (
     <View style={styles.container}>
@@ -48,9 +52,11 @@ export function PlaceRow({
           <Text variant="headline" numberOfLines={2}>
             {place.name}
           </Text>
-          <Text variant="subhead" color="secondaryText" numberOfLines={1}>
-            {describePlace(place)}
-          </Text>
+          {description !== '' && (
+            <Text variant="subhead" color="secondaryText" numberOfLines={1}>
+              {description}
+            </Text>
+          )}
           {remark !== undefined && (
             <Text variant="subhead" numberOfLines={query === '' ? 1 : 2}>
               {remark}
@@ -64,11 +70,7 @@ export function PlaceRow({
         </View>
         <View style={styles.figures}>
           {rating !== undefined && <RatingBadge rating={rating} />}
-          {distanceMeters !== undefined && (
-            <Text variant="footnote" color="secondaryText">
-              {formatDistance(distanceMeters)}
-            </Text>
-          )}
+          {distanceMeters !== undefined && <DistanceLabel distanceMeters={distanceMeters} />}
         </View>
         {isSelecting && <CheckboxMark isChecked={isSelected} />}
       </Pressable>

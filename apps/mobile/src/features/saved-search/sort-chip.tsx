@@ -2,10 +2,8 @@ import type { SortOrder } from '@restaurant-list/core/sort-order';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState } from 'react';
 import { Chip } from '../../ui/chip';
+import { ChoiceSheet } from '../../ui/choice-sheet';
 import { Icon } from '../../ui/icon';
-import { Row } from '../../ui/row';
-import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
 import type { SortControl } from './use-sort-order';
 
 const SORT_LABELS: Record<SortOrder, string> = {
@@ -17,12 +15,6 @@ const SORT_LABELS: Record<SortOrder, string> = {
 
 export function SortChip({ sortOrder, availableOrders, setSortOrder }: SortControl) {
   const [isOpen, setIsOpen] = useState(false);
-
-  function chooseOrder(order: SortOrder) {
-    setSortOrder(order);
-    setIsOpen(false);
-  }
-
   return (
     <>
       <Chip
@@ -33,19 +25,13 @@ export function SortChip({ sortOrder, availableOrders, setSortOrder }: SortContr
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title="Sort by" onClose={() => setIsOpen(false)}>
-          <Section>
-            {availableOrders.map((order) => (
-              <Row
-                key={order}
-                role="radio"
-                title={SORT_LABELS[order]}
-                isChecked={order === sortOrder}
-                onPress={() => chooseOrder(order)}
-              />
-            ))}
-          </Section>
-        </Sheet>
+        <ChoiceSheet
+          title="Sort by"
+          options={availableOrders.map((order) => ({ value: order, label: SORT_LABELS[order] }))}
+          value={sortOrder}
+          onChange={setSortOrder}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -1,8 +1,9 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useUser } from '../../data/collection-hooks';
+import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
-import { Avatar } from './avatar';
 import { DisplayNameForm } from './display-name-form';
 
 export function DisplayNameRow() {
@@ -14,7 +15,7 @@ export function DisplayNameRow() {
       <Row
         title={displayName || 'Add your name'}
         subtitle="Display name"
-        leading={<Avatar displayName={displayName} />}
+        leading={<Icon glyph={UserRound} color="tint" />}
         hasChevron
         onPress={() => setIsEditing(true)}
       />

@@ -1,12 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { StyleSheet, View } from 'react-native';
 import { OFFLINE_MESSAGE } from '../../data/connectivity';
 import { getErrorMessage } from '../../data/error-message';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Spinner } from '../../ui/spinner';
+import { LoadingState } from '../../ui/loading-state';
 
 interface QueryStatusProps {
   query: Pick<UseQueryResult, 'isPaused' | 'error' | 'refetch'>;
@@ -34,11 +33,5 @@ export function QueryStatus({ query }: QueryStatusProps) {
       </EmptyState>
     );
   }
-  return (
-    <View style={styles.loading}>
-      <Spinner size="large" />
-    </View>
-  );
+  return <LoadingState />;
 }
-
-const styles = StyleSheet.create({ loading: { flex: 1, justifyContent: 'center' } });

@@ -27,5 +27,5 @@ test.each([
   ],
   ['2 min walk · on Tapas', { place: {}, distanceMeters: 130, listNames: ['Tapas'] }],
 ])('describes a suggestion as "%s"', (expected, suggestion) => {
-  expect(describeReasons(suggestion, now)).toBe(expected);
+  expect(describeReasons(suggestion, now, 'kilometer')).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import type { Suggestion } from '@restaurant-list/core/suggestions';
 import { joinDetails } from '../../ui/format';
-import { formatDistance } from '../places/describe-place';
+import { formatDistance, type DistanceUnit } from '../location/format-distance';
 
 // Slower than walking pace, because streets are longer than the straight line.
 const WALKING_METERS_PER_MINUTE = 65;
@@ -10,10 +10,11 @@ const MAX_WALK_MINUTES = 30;
 export function describeReasons(
   { place, distanceMeters, listNames, visitSummary }: Suggestion,
   now: Date,
+  distanceUnit: DistanceUnit,
 ): string {
   const listPrefix = place.createdAt ? 'also on' : 'on';
   return joinDetails(
-    describeTrip(distanceMeters),
+    describeTrip(distanceMeters, distanceUnit),
     visitSummary
       ? `you rated it ${visitSummary.averageRating.toFixed(1)}`
       : place.createdAt && `saved in ${formatMonth(new Date(place.createdAt), now)}`,
@@ -21,11 +22,11 @@ export function describeReasons(
   );
 }
 
-function describeTrip(distanceMeters: number): string {
+function describeTrip(distanceMeters: number, distanceUnit: DistanceUnit): string {
   const walkMinutes = Math.max(1, Math.round(distanceMeters / WALKING_METERS_PER_MINUTE));
   return walkMinutes <= MAX_WALK_MINUTES
     ? `${walkMinutes} min walk`
-    : `${formatDistance(distanceMeters)} away`;
+    : `${formatDistance(distanceMeters, distanceUnit)} away`;
 }
 
 function formatMonth(date: Date, now: Date): string {

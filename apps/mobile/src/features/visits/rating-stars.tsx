@@ -1,7 +1,8 @@
 import { RATINGS } from '@restaurant-list/core/rating';
 import Star from 'lucide-react-native/icons/star';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../ui/format';
+import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { commonStyles, spacing, useColors } from '../../ui/theme';
 

@@ -75,6 +75,8 @@ export function WebGlCanvas({
         ref={setMap}
         workerUrl="/maplibre-gl-worker.mjs"
         mapStyle={baseStyle}
+        // Diffing logs a warning when the previous style has not finished loading.
+        styleDiffing={false}
         initialViewState={{ latitude: camera.lat, longitude: camera.lng, zoom: camera.zoom }}
         maxZoom={MAX_ZOOM}
         maxPitch={0}
