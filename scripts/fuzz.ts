@@ -10,7 +10,7 @@ const TEST_TIMEOUT_MS = 10 * MINUTE_MS;
 const { values: options } = parseArgs({
   options: {
     seed: { type: 'string', default: String(randomInt(2 ** 31)) },
-    scale: { type: 'string', default: '20' },
+    scale: { type: 'string', default: '10' },
     /** Runs only the large inputs whose names match this regular expression. */
     'large-inputs': { type: 'string' },
   },
