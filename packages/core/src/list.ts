@@ -24,6 +24,7 @@ export const listHeaderSchema = z.object({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
+export type ListHeader = z.infer<typeof listHeaderSchema>;
 
 const memberSchema = z.object({ id: z.uuid(), displayName: z.string() });
 export type Member = z.infer<typeof memberSchema>;

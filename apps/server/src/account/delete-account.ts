@@ -4,7 +4,7 @@ import { revokeAppleAccess, type RefreshTokenContext } from '../apple/refresh-to
 import { deleteChallenge } from '../auth/challenges';
 import { detachUserFromLists } from '../lists/list-service';
 import type { Context } from '../services';
-import { notifyUserSockets } from '../sharing/live/user-notification';
+import { notifyUserSockets } from '../sync/scope-notifications';
 import { runScopeTransaction } from '../sync/scope-transaction';
 import { deleteUser } from './users';
 

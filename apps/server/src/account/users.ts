@@ -4,6 +4,7 @@ import type { User } from '@restaurant-list/core/user';
 import type { Selectable } from 'kysely';
 import type { Database } from '../database/connection';
 import { UnauthenticatedError } from '../http/errors';
+import type { ScopeTransaction } from '../sync/scope-transaction';
 import type { AccountTables } from './tables';
 
 // The import month only moves forward, so it starts in the last time zone to reach a new month.
@@ -46,6 +47,15 @@ export async function createUser(
     .onConflict((conflict) => conflict.column('email').doNothing())
     .executeTakeFirst();
   return row && toUser(row, now);
+}
+
+export async function setDisplayName(
+  transaction: ScopeTransaction,
+  displayName: string,
+): Promise<void> {
+  const { database, userId } = transaction;
+  await database.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
+  transaction.incrementUserVersion();
 }
 
 /** Foreign keys delete or anonymize every row that references the user. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { findOrCreateUser } from '../account/users';
 import type { Api } from '../http/api';
 import { getClientNetwork } from '../http/client-network';
-import { notifyUserSockets } from '../sharing/live/user-notification';
+import { notifyUserSockets } from '../sync/scope-notifications';
 import { clearSessionCookie } from './session-cookie';
 import { deleteSession } from './sessions';
 import { createSignInCodes, type SignInCodesContext } from './sign-in-codes';

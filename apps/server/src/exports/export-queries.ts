@@ -2,10 +2,10 @@ import type { SourceList } from '@restaurant-list/core/map-source';
 import type { Place } from '@restaurant-list/core/place';
 import type { Visit } from '@restaurant-list/core/visit';
 import { EDITOR_ROLES, selectListAccess } from '../access/list-access';
+import { equalsAny } from '../database/bulk-queries';
 import type { Database } from '../database/connection';
 import { findAllPlaces } from '../places/place-queries';
-import { equalsAny } from '../sync/bulk-queries';
-import { selectVisits } from '../visits/visit-service';
+import { selectVisits } from '../visits/visit-queries';
 
 export interface OwnRecords {
   places: Place[];

@@ -1,6 +1,6 @@
 import { toPlaceRef, type PlaceRef } from '@restaurant-list/core/place';
 import { EDITOR_ROLES, selectListAccess } from '../access/list-access';
-import { equalsAny } from '../sync/bulk-queries';
+import { equalsAny } from '../database/bulk-queries';
 import type { ScopeTransaction } from '../sync/scope-transaction';
 import { deleteEntries, writeEntries, type EntryRow } from './entry-queries';
 

@@ -1,8 +1,8 @@
 import type { ListEntry, ListRole } from '@restaurant-list/core/list';
 import { toPlaceRef } from '@restaurant-list/core/place';
 import { sql } from 'kysely';
+import { equalsAny, upsertRows } from '../database/bulk-queries';
 import type { Database } from '../database/connection';
-import { equalsAny, upsertRows } from '../sync/bulk-queries';
 import type { ScopeTransaction } from '../sync/scope-transaction';
 import type { CollectionTables } from '../sync/tables';
 import { writeEntryTombstones } from '../sync/tombstones';

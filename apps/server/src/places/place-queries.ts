@@ -1,8 +1,8 @@
 import type { Place } from '@restaurant-list/core/place';
 import type { Selectable } from 'kysely';
+import { equalsAny, upsertRows } from '../database/bulk-queries';
 import type { Database } from '../database/connection';
 import { NotFoundError } from '../http/errors';
-import { equalsAny, upsertRows } from '../sync/bulk-queries';
 import type { ScopeTransaction } from '../sync/scope-transaction';
 import type { CollectionTables } from '../sync/tables';
 import { writeUserTombstones } from '../sync/tombstones';

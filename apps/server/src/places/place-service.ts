@@ -4,14 +4,15 @@ import { placeSchema, type Place } from '@restaurant-list/core/place';
 import { correctPlace, mergePlaceSave, type PlaceSave } from '@restaurant-list/core/place-merge';
 import { deleteAuthoredEntries, updateAuthoredEntries } from '../lists/authored-entries';
 import type { ScopeTransaction } from '../sync/scope-transaction';
-import { deleteVisitsOfPlaces, moveVisits } from '../visits/visit-service';
+import { deleteVisitsOfPlaces } from '../visits/visit-queries';
+import { moveVisits } from '../visits/visit-service';
 import { deletePlaceRows, findPlaces, requirePlace, writePlaces } from './place-queries';
 
-/** Returns one Place for each distinct `providerPlaceId` in `saves`, and the ids that are new. */
+/** Returns one Place for each distinct `providerPlaceId` in `saves`. */
 export async function savePlaces(
   transaction: ScopeTransaction,
   saves: PlaceSave[],
-): Promise<{ places: Place[]; createdIds: Set<string> }> {
+): Promise<Place[]> {
   const ids = saves.map((save) => save.details.providerPlaceId);
   const storedPlaces = await findPlaces(transaction.database, transaction.userId, ids);
   const storedById = new Map(storedPlaces.map((place) => [place.providerPlaceId, place]));
@@ -27,7 +28,7 @@ export async function savePlaces(
     transaction,
     places.filter((place) => !isDeepStrictEqual(place, storedById.get(place.providerPlaceId))),
   );
-  return { places, createdIds: new Set(ids.filter((id) => !storedById.has(id))) };
+  return places;
 }
 
 /** `change` must keep the fields that entries copy. */

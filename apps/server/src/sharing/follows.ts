@@ -1,9 +1,9 @@
 import { lockLinkedList } from '../access/link-access';
 import { findListRole, requireListRole } from '../access/list-access';
 import type { Database } from '../database/connection';
+import { notifyUserSockets } from '../sync/scope-notifications';
 import type { ScopeTransaction } from '../sync/scope-transaction';
 import { checkSubscribedListLimit } from './limits';
-import { notifyUserSockets } from './live/user-notification';
 
 /** Does nothing for a user who already has a role in the list. */
 export async function followList(transaction: ScopeTransaction, shareToken: string): Promise<void> {

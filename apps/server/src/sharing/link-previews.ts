@@ -3,7 +3,8 @@ import { requireLinkedListId } from '../access/link-access';
 import { findListRole } from '../access/list-access';
 import type { Database } from '../database/connection';
 import { NotFoundError } from '../http/errors';
-import { toListEntry } from '../lists/entry-queries';
+import { selectEntries, toListEntry } from '../lists/entry-queries';
+import { findListHeader } from '../lists/list-queries';
 
 export async function getSharedList(
   database: Database,
@@ -11,12 +12,7 @@ export async function getSharedList(
   token: string,
 ): Promise<SharedList> {
   const { list, role } = await getLinkedList(database, userId, 'share', token);
-  const rows = await database
-    .selectFrom('listEntries')
-    .selectAll()
-    .where('listId', '=', list.id)
-    .orderBy('version')
-    .execute();
+  const rows = await selectEntries(database, list.id).orderBy('version').execute();
   return { list, role, entries: rows.map((row) => toListEntry(row, 'follower')) };
 }
 
@@ -36,15 +32,7 @@ export async function getInvite(
 
 async function getLinkedList(database: Database, userId: string, kind: LinkKind, token: string) {
   const listId = await requireLinkedListId(database, kind, token);
-  const { createdAt, updatedAt, ...header } = await database
-    .selectFrom('lists')
-    .innerJoin('users', 'users.id', 'lists.ownerId')
-    .select(['lists.id', 'name', 'emoji', 'isCollaborative', 'followerCount'])
-    .select(['users.displayName as ownerName', 'lists.createdAt', 'lists.updatedAt'])
-    .where('lists.id', '=', listId)
-    .executeTakeFirstOrThrow(() => new NotFoundError());
-  return {
-    list: { ...header, createdAt: createdAt.toISOString(), updatedAt: updatedAt.toISOString() },
-    role: (await findListRole(database, userId, listId)) ?? null,
-  };
+  const list = await findListHeader(database, listId);
+  if (!list) throw new NotFoundError();
+  return { list, role: (await findListRole(database, userId, listId)) ?? null };
 }

@@ -1,5 +1,6 @@
 import type { Edit } from '@restaurant-list/core/edit';
 import { replaceNote } from '@restaurant-list/core/place-merge';
+import { setDisplayName } from '../account/users';
 import { addSavedPlacesToList, moveEntries, removeEntries } from '../lists/entry-service';
 import { createList, deleteList, updateList } from '../lists/list-service';
 import {
@@ -9,7 +10,8 @@ import {
   setCuisine,
   updatePrivateFields,
 } from '../places/place-service';
-import { deleteVisit, logVisit, updateVisit } from '../visits/visit-service';
+import { deleteVisit } from '../visits/visit-queries';
+import { logVisit, updateVisit } from '../visits/visit-service';
 import type { ScopeTransaction } from './scope-transaction';
 
 /** Applies an edit that the user made at `createdAt`, or throws an ApiError to refuse it. */
@@ -57,10 +59,4 @@ export function applyEdit(
     case 'user.setDisplayName':
       return setDisplayName(transaction, edit.displayName);
   }
-}
-
-async function setDisplayName(transaction: ScopeTransaction, displayName: string): Promise<void> {
-  const { database, userId } = transaction;
-  await database.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
-  transaction.incrementUserVersion();
 }

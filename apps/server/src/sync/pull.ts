@@ -1,7 +1,7 @@
 import type { ListChanges, SyncRequest, SyncResponse } from '@restaurant-list/core/sync';
 import { getUser } from '../account/users';
 import type { Database } from '../database/connection';
-import { findVisibleLists } from '../lists/manifest';
+import { findVisibleLists } from '../lists/list-queries';
 import { readListChanges, readUserChanges } from './scope-changes';
 import { getMissingRange } from './version-range';
 

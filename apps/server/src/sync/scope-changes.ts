@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { selectEntries, toListEntry } from '../lists/entry-queries';
 import { selectPlaces, toPlace } from '../places/place-queries';
-import { selectVisits } from '../visits/visit-service';
+import { selectVisits } from '../visits/visit-queries';
 import { isInRange, limitRange, type VersionRange } from './version-range';
 
 export async function readUserChanges(

@@ -1,12 +1,10 @@
 import { sql } from 'kysely';
 import pg from 'pg';
+import { equalsAny } from '../database/bulk-queries';
 import type { Database } from '../database/connection';
 import { UnauthenticatedError } from '../http/errors';
 import type { Context } from '../services';
-import { equalsAny } from './bulk-queries';
-
-/** The NOTIFY channel. Each payload is `user:ID` or `list:ID`. */
-export const SCOPE_CHANGE_CHANNEL = 'scope_changes';
+import { selectScopeNotification } from './scope-notifications';
 
 const DEADLOCK_ERROR_CODE = '40P01';
 const MAX_ATTEMPT_COUNT = 3;
@@ -89,13 +87,13 @@ async function runWithLocks<Result>(
   if (userVersion !== user.version) {
     await sql`
       with saved as (update users set version = ${userVersion} where id = ${userId})
-      select pg_notify(${SCOPE_CHANGE_CHANNEL}, ${`user:${userId}`})
+      ${selectScopeNotification('user', userId)}
     `.execute(database);
   }
   for (const [listId, version] of changedListVersions) {
     await sql`
       with saved as (update lists set version = ${version}, updated_at = ${now} where id = ${listId})
-      select pg_notify(${SCOPE_CHANGE_CHANNEL}, ${`list:${listId}`})
+      ${selectScopeNotification('list', listId)}
     `.execute(database);
   }
   return result;

@@ -1,4 +1,4 @@
-import { upsertRows } from './bulk-queries';
+import { upsertRows } from '../database/bulk-queries';
 import type { ScopeTransaction } from './scope-transaction';
 import type { CollectionTables } from './tables';
 

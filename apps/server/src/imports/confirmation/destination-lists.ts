@@ -7,9 +7,9 @@ import {
   getSourceListTargets,
   type SourceListTarget,
 } from '@restaurant-list/core/source-list-targets';
-import { selectListAccess } from '../../access/list-access';
 import { getUser } from '../../account/users';
 import { addEntries } from '../../lists/entry-service';
+import { findVisibleLists } from '../../lists/list-queries';
 import { createList } from '../../lists/list-service';
 import type { ScopeTransaction } from '../../sync/scope-transaction';
 
@@ -45,11 +45,7 @@ async function findTargets(
   excludedIndexes: number[],
 ): Promise<SourceListTarget[]> {
   const { plan } = await getUser(database, userId, now);
-  const userLists = await database
-    .selectFrom(selectListAccess(userId))
-    .innerJoin('lists', 'lists.id', 'access.listId')
-    .select(['id', 'name', 'role'])
-    .execute();
+  const userLists = (await findVisibleLists(database, userId)).map(({ list }) => list);
   return getSourceListTargets({
     sourceLists,
     excludedIndexes: new Set(excludedIndexes),

@@ -3,7 +3,7 @@ import { selectListAccess } from '../../access/list-access';
 import { isSessionActive, type Session } from '../../auth/sessions';
 import type { Api } from '../../http/api';
 import type { Context } from '../../services';
-import { SCOPE_CHANGE_CHANNEL } from '../../sync/scope-transaction';
+import { SCOPE_CHANGE_CHANNEL } from '../../sync/scope-notifications';
 import { startHeartbeat } from './live-socket';
 import { startNotificationListener } from './notification-listener';
 import { createSocketHub } from './socket-hub';

@@ -1,6 +1,6 @@
 import { sql, type Expression, type Insertable, type SqlBool } from 'kysely';
-import type { Database } from '../database/connection';
-import type { CollectionTables } from './tables';
+import type { Database } from './connection';
+import type { Tables } from './tables';
 
 // A statement takes at most 65,535 parameters, so these pass any number of values as one.
 
@@ -9,11 +9,11 @@ export function equalsAny(column: string, values: string[]): Expression<SqlBool>
 }
 
 /** Inserts `rows`, replacing those that have the same `keyColumns`. Keys must not repeat. */
-export async function upsertRows<Table extends keyof CollectionTables>(
+export async function upsertRows<Table extends keyof Tables>(
   database: Database,
   table: Table,
-  keyColumns: (keyof CollectionTables[Table] & string)[],
-  rows: Insertable<CollectionTables[Table]>[],
+  keyColumns: (keyof Tables[Table] & string)[],
+  rows: Insertable<Tables[Table]>[],
 ): Promise<void> {
   if (!rows[0]) return;
   const columnNames = Object.keys(rows[0]);

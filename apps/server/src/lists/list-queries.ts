@@ -1,9 +1,11 @@
-import type { List, Member } from '@restaurant-list/core/list';
+import type { List, ListHeader, ListRole, Member } from '@restaurant-list/core/list';
 import { sql, type InferResult } from 'kysely';
 import { selectListAccess } from '../access/list-access';
 import type { Database } from '../database/connection';
 
-export interface VersionedList {
+type ListRow = InferResult<ReturnType<typeof selectLists>>[number];
+
+interface VersionedList {
   list: List;
   version: number;
 }
@@ -13,30 +15,39 @@ export async function findVisibleLists(
   database: Database,
   userId: string,
 ): Promise<VersionedList[]> {
-  const rows = await selectVisibleLists(database, userId).execute();
-  return rows.map((row) => ({ list: toList(row), version: row.version }));
-}
-
-function selectVisibleLists(database: Database, userId: string) {
   const members = sql<Member[]>`array(
     select json_build_object('id', users.id, 'displayName', users.display_name)
     from list_members join users on users.id = list_members.user_id
     where list_members.list_id = lists.id and access.role <> 'follower'
     order by list_members.since, users.id
   )`;
-  return database
-    .selectFrom(selectListAccess(userId))
-    .innerJoin('lists', 'lists.id', 'access.listId')
-    .innerJoin('users as owner', 'owner.id', 'lists.ownerId')
-    .selectAll('lists')
-    .select(['access.role', 'owner.displayName as ownerName', members.as('members')])
+  const rows = await selectLists(database)
+    .innerJoin(selectListAccess(userId), 'access.listId', 'lists.id')
+    .select(['access.role', members.as('members')])
     .orderBy('lists.createdAt')
-    .orderBy('lists.id');
+    .orderBy('lists.id')
+    .execute();
+  return rows.map((row) => ({ list: toList(row), version: row.version }));
 }
 
-function toList(row: InferResult<ReturnType<typeof selectVisibleLists>>[number]): List {
-  const { role, ownerId, members, shareToken, inviteToken } = row;
-  const header = {
+export async function findListHeader(
+  database: Database,
+  listId: string,
+): Promise<ListHeader | undefined> {
+  const row = await selectLists(database).where('lists.id', '=', listId).executeTakeFirst();
+  return row && toListHeader(row);
+}
+
+function selectLists(database: Database) {
+  return database
+    .selectFrom('lists')
+    .innerJoin('users as owner', 'owner.id', 'lists.ownerId')
+    .selectAll('lists')
+    .select('owner.displayName as ownerName');
+}
+
+function toListHeader(row: ListRow): ListHeader {
+  return {
     id: row.id,
     name: row.name,
     emoji: row.emoji,
@@ -46,6 +57,11 @@ function toList(row: InferResult<ReturnType<typeof selectVisibleLists>>[number])
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
   };
+}
+
+function toList(row: ListRow & { role: ListRole; members: Member[] }): List {
+  const { role, ownerId, members, shareToken, inviteToken } = row;
+  const header = toListHeader(row);
   switch (role) {
     case 'owner':
       return { ...header, role, ownerId, members, shareToken, inviteToken };
