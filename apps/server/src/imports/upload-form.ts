@@ -1,19 +1,18 @@
 import { unescape } from 'node:querystring';
 import { ApiError } from '@restaurant-list/core/api-error';
-import { coordinatesSchema } from '@restaurant-list/core/geo';
 import { importRequestSchema, type ImportRequest } from '@restaurant-list/core/import-job';
 import { removeUnstorableCharacters } from '@restaurant-list/core/text';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { optionalLocationShape, toOptionalLocation } from '../http/location-parameters';
 
 const MAX_TOTAL_BYTES = 60 * 1024 * 1024;
 const MAX_FILE_NAME_LENGTH = 255;
 const FIELD_LIMITS = { fields: 10, fieldSize: 1024 };
 
-const fieldsSchema = importRequestSchema.pick({ requestId: true, timeZone: true }).extend({
-  lat: z.coerce.number().pipe(coordinatesSchema.shape.lat).optional(),
-  lng: z.coerce.number().pipe(coordinatesSchema.shape.lng).optional(),
-});
+const fieldsSchema = importRequestSchema
+  .pick({ requestId: true, timeZone: true })
+  .extend(optionalLocationShape);
 
 export interface UploadLimits {
   maxFileCount: number;
@@ -47,7 +46,7 @@ export async function readUploadForm(
   const fileName = unescape(files[0].name).slice(0, MAX_FILE_NAME_LENGTH);
   return {
     ...otherFields,
-    near: lat === undefined || lng === undefined ? undefined : { lat, lng },
+    near: toOptionalLocation({ lat, lng }),
     input: removeUnstorableCharacters(fileName),
     uploads: files.map((file) => file.bytes),
   };
