@@ -5,7 +5,7 @@ import { MAX_IMPORT_FILE_BYTES } from '@restaurant-list/core/map-source';
 import { MAX_SYNC_REQUEST_BYTES } from '@restaurant-list/core/sync';
 import { zipSync } from 'fflate';
 import sharp from 'sharp';
-import { MAX_ROW_COUNT } from '../../apps/server/src/imports/map-lists/source-document';
+import { MAX_ROW_COUNT } from '../../apps/server/src/imports/source-document';
 import { MAX_PAGE_BYTES } from '../../apps/server/src/outbound/fetch-page';
 import { buildNestedJson, REPEATED_UNITS } from '../../packages/core/test/arbitraries';
 

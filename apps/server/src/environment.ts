@@ -1,8 +1,10 @@
 import dotenv from 'dotenv';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { SetupError } from './command';
 
 export type Environment = Record<string, string | undefined>;
+
+export const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
 /** Returns the process environment over the values in `.env`. An empty value counts as unset. */
 export function loadEnvironment(): Environment {

@@ -1,7 +1,5 @@
 import { z } from 'zod';
-import { parseEnvironment, type Environment } from './environment';
-
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
+import { httpUrlSchema, parseEnvironment, type Environment } from './environment';
 
 const addressRangesSchema = z
   .string()

@@ -10,6 +10,7 @@ import {
   type SyncRequest,
 } from '@restaurant-list/core/sync';
 import type { Visit } from '@restaurant-list/core/visit';
+import { chunk } from 'es-toolkit';
 import { buildPlaceDetails } from './builders';
 import type { TestClient } from './test-client';
 
@@ -44,8 +45,7 @@ export async function submitEdit(user: SyncUser, edit: Edit) {
 
 /** Throws unless every edit is applied. */
 export async function submitEdits(user: SyncUser, ...edits: Edit[]) {
-  for (let offset = 0; offset < edits.length; offset += MAX_MUTATIONS_PER_SYNC) {
-    const mutations = edits.slice(offset, offset + MAX_MUTATIONS_PER_SYNC).map(buildMutation);
+  for (const mutations of chunk(edits.map(buildMutation), MAX_MUTATIONS_PER_SYNC)) {
     const { outcomes } = await sendSync(user, { mutations });
     const unapplied = outcomes.find((outcome) => outcome.status !== 'applied');
     if (unapplied) throw new Error(`An edit was not applied: ${JSON.stringify(unapplied)}`);

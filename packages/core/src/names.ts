@@ -63,6 +63,17 @@ export function getDistinctiveWords(foldedWords: string[]): string[] {
   return distinctiveWords.length > 0 ? distinctiveWords : foldedWords;
 }
 
+/** The key of a name without its generic words: "noma" for "Restaurant Noma". */
+export function getDistinctiveKey(foldedName: string): string {
+  return getDistinctiveWords(foldedName.split(' ')).join('');
+}
+
+/** Returns the key of `name` with and without its generic words. */
+export function getNameKeys(name: string): string[] {
+  const foldedName = foldName(name);
+  return [...new Set([foldedName.replaceAll(' ', ''), getDistinctiveKey(foldedName)])];
+}
+
 function foldLetters(text: string): string {
   return normalizeText(text.replace(/[™℠]/g, ''), 'NFKD')
     .toLowerCase()

@@ -1,13 +1,15 @@
 import { getDistanceMeters } from './geo';
-import { getDistinctiveWords, splitNameWords } from './names';
+import { memoizeByIdentity } from './memoize';
+import { getNameKeys } from './names';
 import type { PlaceDetails } from './place';
 import { isSameRestaurant, MAX_DUPLICATE_DISTANCE_METERS } from './same-restaurant';
 
 // Bounds the work for a file of thousands of similar names at one position.
 const MAX_COMPARISON_COUNT = 10;
 
-// The preview plans again after each tick, and folding every name each time is slow on a phone.
-const nameKeysByPlace = new WeakMap<PlaceDetails, string[]>();
+// Two names that `isSameRestaurant` accepts share a key. The keys are cached because the preview
+// plans again after each selection, and folding every name each time is slow on a phone.
+const getPlaceKeys = memoizeByIdentity(({ name }: PlaceDetails) => getNameKeys(name));
 
 interface PlaceIndex {
   addPlace(place: PlaceDetails): void;
@@ -24,7 +26,7 @@ export function createPlaceIndex(distinctIds: ReadonlySet<string>): PlaceIndex {
     addPlace(place) {
       placesById.set(place.providerPlaceId, place);
       if (distinctIds.has(place.providerPlaceId)) return;
-      for (const key of getNameKeys(place)) {
+      for (const key of getPlaceKeys(place)) {
         const placesWithKey = placesByNameKey.get(key) ?? [];
         placesWithKey.push(place);
         placesByNameKey.set(key, placesWithKey);
@@ -32,7 +34,7 @@ export function createPlaceIndex(distinctIds: ReadonlySet<string>): PlaceIndex {
     },
     findDuplicate: (place) =>
       placesById.get(place.providerPlaceId) ??
-      getNameKeys(place)
+      getPlaceKeys(place)
         .flatMap((key) => selectNearbyPlaces(placesByNameKey.get(key) ?? [], place))
         .find((other) => isSameRestaurant(place, other)),
   };
@@ -42,15 +44,4 @@ function selectNearbyPlaces(places: PlaceDetails[], center: PlaceDetails): Place
   return places
     .filter((place) => getDistanceMeters(place, center) <= MAX_DUPLICATE_DISTANCE_METERS)
     .slice(0, MAX_COMPARISON_COUNT);
-}
-
-/** Two names that `isSameRestaurant` accepts share at least one of these keys. */
-function getNameKeys(place: PlaceDetails): string[] {
-  const cachedKeys = nameKeysByPlace.get(place);
-  if (cachedKeys) return cachedKeys;
-
-  const words = splitNameWords(place.name);
-  const keys = [...new Set([words.join(''), getDistinctiveWords(words).join('')])];
-  nameKeysByPlace.set(place, keys);
-  return keys;
 }

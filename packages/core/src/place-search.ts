@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import type { Coordinates } from './geo';
 import { placeDetailsSchema, providerPlaceIdSchema, type PlaceDetails } from './place';
+import { SECOND_MS } from './time';
 
 export const MAX_QUERY_LENGTH = 200;
+
+/** An import marks a candidate "not found, retry" when its search takes longer. */
+export const SEARCH_TIMEOUT_MS = 8 * SECOND_MS;
 
 export const searchResultSchema = placeDetailsSchema
   .omit({ providerPlaceId: true })

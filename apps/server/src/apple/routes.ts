@@ -8,8 +8,8 @@ import { z } from 'zod';
 import { startSession } from '../auth/start-session';
 import type { Api } from '../http/api';
 import { getClientNetwork } from '../http/client-network';
+import { registerNotSetUpRoutes } from '../http/not-set-up-routes';
 import { registerAssociationRoutes } from './association-routes';
-import { registerNotSetUpRoutes } from './not-set-up-routes';
 import type { AppleSignInOptions } from './services';
 import { createAppleSignIn, type AppleSignInContext } from './sign-in';
 

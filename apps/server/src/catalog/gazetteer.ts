@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { getDistanceMeters, type Coordinates } from '@restaurant-list/core/geo';
 import { toNameKey } from '@restaurant-list/core/names';
+import { minBy, once } from 'es-toolkit';
 import { getCell, getCellsAround } from './cells';
 
 const MIN_POPULATION = 5000;
@@ -39,13 +40,8 @@ export interface Gazetteer {
   findNearestCity(position: Coordinates): City | undefined;
 }
 
-let gazetteerPromise: Promise<Gazetteer> | undefined;
-
 /** The GeoNames cities, read once for each process. */
-export function loadGazetteer(): Promise<Gazetteer> {
-  gazetteerPromise ??= buildGazetteer();
-  return gazetteerPromise;
-}
+export const loadGazetteer = once(buildGazetteer);
 
 /** The radius of a city's built-up area, at a typical 3,000 people a square kilometre. */
 export function estimateCityRadiusMeters({ population }: City): number {
@@ -80,17 +76,10 @@ async function buildGazetteer(): Promise<Gazetteer> {
 
 /** Measures distance in city radii, so that the edge of Paris is not assigned to a suburb. */
 function chooseNearestCity(position: Coordinates, cities: City[]): City | undefined {
-  let nearestCity: City | undefined;
-  let minRelativeDistance = Infinity;
-  for (const city of cities) {
-    const distanceMeters = getDistanceMeters(position, city);
-    const relativeDistance = distanceMeters / estimateCityRadiusMeters(city);
-    if (distanceMeters <= MAX_CITY_DISTANCE_METERS && relativeDistance < minRelativeDistance) {
-      nearestCity = city;
-      minRelativeDistance = relativeDistance;
-    }
-  }
-  return nearestCity;
+  return minBy(
+    cities.filter((city) => getDistanceMeters(position, city) <= MAX_CITY_DISTANCE_METERS),
+    (city) => getDistanceMeters(position, city) / estimateCityRadiusMeters(city),
+  );
 }
 
 async function* readCities(): AsyncGenerator<{ city: City; aliases: string[] }> {

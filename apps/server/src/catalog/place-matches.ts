@@ -1,5 +1,5 @@
 import { getDistanceMeters } from '@restaurant-list/core/geo';
-import { foldName } from '@restaurant-list/core/names';
+import { getNameKeys } from '@restaurant-list/core/names';
 import type { PlaceDetails } from '@restaurant-list/core/place';
 import {
   isSameRestaurant,
@@ -10,7 +10,7 @@ import { sql, type Selectable } from 'kysely';
 import type { Database } from '../database/connection';
 import { toCatalogDetails } from './catalog-place';
 import { getBoundingBox } from './cells';
-import { getDistinctiveKey, truncateTerm } from './search-terms';
+import { truncateTerm } from './search-terms';
 import type { CatalogTables } from './tables';
 
 /** How far a record that is marked `approximate` may be from the restaurant. */
@@ -61,10 +61,8 @@ function isMatchingRow(target: NamedPosition, row: CatalogPlaceRow): boolean {
 
 async function findCandidateRows(database: Database, targets: MatchTarget[]) {
   const lookups = targets.flatMap((target, index) => {
-    const foldedName = foldName(target.name);
-    const keys = new Set([foldedName.replaceAll(' ', ''), getDistinctiveKey(foldedName)]);
     const box = getBoundingBox(target, MAX_APPROXIMATE_DISTANCE_METERS);
-    return [...keys].map((key) => ({
+    return getNameKeys(target.name).map((key) => ({
       index,
       key: truncateTerm(key),
       source: target.source,

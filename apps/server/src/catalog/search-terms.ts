@@ -1,9 +1,10 @@
 import { CUISINE_LABELS } from '@restaurant-list/core/cuisine';
-import { foldName, getDistinctiveWords, toNameKey } from '@restaurant-list/core/names';
+import { foldName, getDistinctiveKey, toNameKey } from '@restaurant-list/core/names';
 import { findTypeLabel } from '@restaurant-list/core/place-type';
 import type { CatalogPlace } from './catalog-place';
 
 const MAX_TERM_LENGTH = 40;
+const LAST_CODE_POINT = '\u{10ffff}';
 
 // These scripts put no spaces between words, so a search may start at any of their characters.
 const UNSPACED_SCRIPTS = ['Han', 'Hiragana', 'Hangul', 'Thai', 'Lao', 'Khmer', 'Myanmar']
@@ -19,9 +20,10 @@ export interface SearchTerm {
   nameKey: string;
 }
 
-/** Splits a folded name into words, and unspaced scripts into single characters. */
-export function splitTokens(foldedName: string): string[] {
-  return foldedName.match(TOKEN_PATTERN) ?? [];
+/** Returns the name's key from each word on: "thepalmcourt", "palmcourt", "court". */
+export function getKeySuffixes(foldedName: string): string[] {
+  const tokens: string[] = foldedName.match(TOKEN_PATTERN) ?? [];
+  return tokens.map((_token, index) => tokens.slice(index).join(''));
 }
 
 /** Returns each folded name of `place`, also without "and", which people omit for "&". */
@@ -32,13 +34,16 @@ export function getFoldedNames(place: CatalogPlace): string[] {
   return [...new Set(foldedNames)].filter(Boolean);
 }
 
-/** The key of a name without its generic words: "noma" for "Restaurant Noma". */
-export function getDistinctiveKey(foldedName: string): string {
-  return getDistinctiveWords(foldedName.split(' ')).join('');
-}
-
 export function truncateTerm(key: string): string {
   return key.length > MAX_TERM_LENGTH ? [...key].slice(0, MAX_TERM_LENGTH).join('') : key;
+}
+
+export function getExactRange(term: string) {
+  return { minTerm: truncateTerm(term), maxTerm: truncateTerm(term) };
+}
+
+export function getPrefixRange(prefix: string) {
+  return { minTerm: truncateTerm(prefix), maxTerm: truncateTerm(prefix) + LAST_CODE_POINT };
 }
 
 /** A reversed key finds a name by its end, when a typo spoils its start. */
@@ -76,9 +81,8 @@ export function getSearchTerms(place: CatalogPlace): SearchTerm[] {
     addTerm(distinctiveKey, distinctiveKey);
   }
   for (const foldedName of foldedNames) {
-    const tokens = splitTokens(foldedName);
-    const key = tokens.join('');
-    for (let index = 1; index < tokens.length; index++) addTerm(tokens.slice(index).join(''), key);
+    const [key = '', ...innerSuffixes] = getKeySuffixes(foldedName);
+    for (const suffix of innerSuffixes) addTerm(suffix, key);
     addTerm(toReversedTerm(key), key);
   }
   for (const label of getTypeLabels(place)) addTerm(toTypeTerm(label), '');

@@ -1,3 +1,4 @@
+import { snakeCase } from 'es-toolkit';
 import { sql, type Expression, type Insertable, type SqlBool } from 'kysely';
 import type { Database } from './connection';
 import type { Tables } from './tables';
@@ -19,7 +20,7 @@ export async function upsertRows<Table extends keyof Tables>(
   const columnNames = Object.keys(rows[0]);
   const columns = columnNames.map((name) => sql.ref(name));
   const fields = columnNames.map(
-    (name) => sql`${sql.lit(toSnakeCase(name))}, element -> ${sql.lit(name)}`,
+    (name) => sql`${sql.lit(snakeCase(name))}, element -> ${sql.lit(name)}`,
   );
   await sql`
     insert into ${sql.table(table)} (${sql.join(columns)})
@@ -29,8 +30,4 @@ export async function upsertRows<Table extends keyof Tables>(
     on conflict (${sql.join(keyColumns.map((name) => sql.ref(name)))})
     do update set ${sql.join(columns.map((column) => sql`${column} = excluded.${column}`))}
   `.execute(database);
-}
-
-function toSnakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }

@@ -5,15 +5,11 @@ import type { User } from '@restaurant-list/core/user';
 import { getUser } from '../account/users';
 import type { ScopeTransaction } from '../sync/scope-transaction';
 
-export class ImportCapError extends ApiError {
-  constructor() {
-    super(402, IMPORT_CAP_CODE, IMPORT_CAP_MESSAGE);
-  }
-}
-
 export function assertBelowImportCap(user: User, now: Date, timeZone: string): void {
   const { importsUsed } = getCurrentImportCounter(user, now, timeZone);
-  if (!canStartMagicImport(user.plan, importsUsed)) throw new ImportCapError();
+  if (!canStartMagicImport(user.plan, importsUsed)) {
+    throw new ApiError(402, IMPORT_CAP_CODE, IMPORT_CAP_MESSAGE);
+  }
 }
 
 /** Checks the cap again under the user's lock, because parallel imports all pass the first check. */

@@ -5,7 +5,8 @@ import type { Database } from '../database/connection';
 import type { Context } from '../services';
 import { assertBelowImportCap } from './import-cap';
 import { scheduleJob } from './job-leases';
-import { getJob, insertJob, insertUploads, reopenJob, type NewImportJob } from './job-queries';
+import { getJob, insertJob, reopenJob, type NewImportJob } from './job-queries';
+import { insertUploads } from './upload-queries';
 
 interface NewImport extends Omit<NewImportJob, 'requestId'> {
   requestId?: string;

@@ -5,8 +5,8 @@ import { RUNNING_STATUSES, type ImportJob } from '@restaurant-list/core/import-j
 import { sql, type Updateable } from 'kysely';
 import type { Database } from '../database/connection';
 import { enqueueJob } from '../jobs/job-queue';
-import { deleteUploads } from './job-queries';
 import type { ImportJobRow, ImportTables } from './tables';
+import { deleteUploads } from './upload-queries';
 
 /** Screenshots have a worker pool of their own, so a burst of them delays no other import. */
 export const SCREENSHOT_TASK_NAME = 'import_screenshots';

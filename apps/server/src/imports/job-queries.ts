@@ -1,4 +1,5 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
+import type { ImportSummary } from '@restaurant-list/core/import-confirmation';
 import {
   RUNNING_STATUSES,
   type ImportJob,
@@ -22,6 +23,14 @@ export interface NewImportJob {
   near?: Coordinates;
 }
 
+type JobKey = { userId: string } & ({ id: string } | { requestId: string });
+
+class JobNotFoundError extends NotFoundError {
+  constructor() {
+    super('This import is no longer available');
+  }
+}
+
 /** Returns undefined when the user already has a job with the same `requestId`. */
 export async function insertJob(
   database: Database,
@@ -37,16 +46,28 @@ export async function insertJob(
   return row && toImportJob(row);
 }
 
-export async function getJob(
-  database: Database,
-  key: { userId: string } & ({ id: string } | { requestId: string }),
-): Promise<ImportJob> {
-  const row = await database
-    .selectFrom('importJobs')
-    .selectAll()
-    .where((eb) => eb.and(key))
-    .executeTakeFirstOrThrow(() => new NotFoundError('This import is no longer here'));
+export async function getJob(database: Database, key: JobKey): Promise<ImportJob> {
+  return toImportJob(await selectJob(database, key).executeTakeFirstOrThrow(JobNotFoundError));
+}
+
+/** Like `getJob`, and locks the job until `transaction` ends. */
+export async function lockJob(transaction: Database, key: JobKey): Promise<ImportJob> {
+  const row = await selectJob(transaction, key)
+    .forUpdate()
+    .executeTakeFirstOrThrow(JobNotFoundError);
   return toImportJob(row);
+}
+
+export async function markJobDone(
+  database: Database,
+  id: string,
+  summary: ImportSummary,
+): Promise<void> {
+  await database
+    .updateTable('importJobs')
+    .set({ status: 'done', summary: JSON.stringify(summary) })
+    .where('id', '=', id)
+    .execute();
 }
 
 /** Returns the newest jobs that are running or have something to review. */
@@ -101,28 +122,11 @@ export async function reopenJob(
   return row && toImportJob(row);
 }
 
-export async function insertUploads(
-  database: Database,
-  jobId: string,
-  uploads: Buffer[],
-): Promise<void> {
-  for (const [position, bytes] of uploads.entries()) {
-    await database.insertInto('importUploads').values({ jobId, position, bytes }).execute();
-  }
-}
-
-export async function findUploads(database: Database, jobId: string): Promise<Buffer[]> {
-  const rows = await database
-    .selectFrom('importUploads')
-    .select('bytes')
-    .where('jobId', '=', jobId)
-    .orderBy('position')
-    .execute();
-  return rows.map((row) => row.bytes);
-}
-
-export async function deleteUploads(database: Database, jobId: string): Promise<void> {
-  await database.deleteFrom('importUploads').where('jobId', '=', jobId).execute();
+function selectJob(database: Database, key: JobKey) {
+  return database
+    .selectFrom('importJobs')
+    .selectAll()
+    .where((eb) => eb.and(key));
 }
 
 function toImportJob(row: ImportJobRow): ImportJob {

@@ -1,90 +1,63 @@
 import type { Candidate } from '@restaurant-list/core/candidate';
+import type { Coordinates } from '@restaurant-list/core/geo';
+import type { ImportJob } from '@restaurant-list/core/import-job';
 import type { MapSource } from '@restaurant-list/core/map-source';
 import type { Context } from '../services';
 import { extractCandidates } from './extraction/extract-candidates';
 import type { FileParser } from './files/file-parser';
-import { markMatching } from './job-leases';
-import { findUploads } from './job-queries';
 import { fetchMapDocument } from './map-lists/fetch-map-document';
-import { matchDocument } from './map-lists/match-document';
-import { readSharedText } from './posts/read-shared-text';
+import { readSharedText, type SharedText } from './posts/read-shared-text';
+import { matchDocument } from './row-matching/match-document';
 import type { ScreenshotReader } from './screenshots/screenshot-reader';
-import type { SourceText } from './source-text';
-import type { ImportJobRow } from './tables';
+import type { SourceDocument } from './source-document';
 
-export interface PipelineContext extends Context {
+export interface SourceReaders extends Pick<Context, 'outboundFetch'> {
   screenshotReader: ScreenshotReader;
   fileParser: FileParser;
 }
 
-export interface PipelineResult {
+/** Text that names restaurants, or a list or file with one row for each. */
+type ImportSource = SharedText | SourceDocument;
+
+export interface MatchResult {
   candidates: Candidate[];
   sourceUrl?: string;
   mapSource?: MapSource;
 }
 
-/** Reads the job's source, extracts its restaurants and matches them. */
-export function findCandidates(
-  context: PipelineContext,
-  job: ImportJobRow,
-): Promise<PipelineResult> {
-  switch (job.kind) {
-    case 'social':
-      return processSharedText(context, job);
+/** The `reading` stage of an import. */
+export async function readSource(
+  readers: SourceReaders,
+  { kind, input, devicePageUrl }: Pick<ImportJob, 'kind' | 'input' | 'devicePageUrl'>,
+  uploads: Buffer[],
+): Promise<ImportSource> {
+  const [bytes] = uploads;
+  switch (kind) {
+    case 'social': {
+      const devicePage =
+        devicePageUrl && bytes ? { url: devicePageUrl, html: bytes.toString() } : undefined;
+      return readSharedText(readers.outboundFetch, input, devicePage);
+    }
     case 'screenshot':
-      return processScreenshots(context, job);
+      return { source: await readers.screenshotReader.readScreenshots(uploads) };
     case 'mapList':
-      return processMapSource(context, job);
+      return bytes
+        ? readers.fileParser.parseFile({ name: input, bytes })
+        : fetchMapDocument(readers, input);
   }
 }
 
-async function processSharedText(
-  context: PipelineContext,
-  job: ImportJobRow,
-): Promise<PipelineResult> {
-  const devicePage = job.devicePageUrl
-    ? {
-        url: job.devicePageUrl,
-        html: Buffer.concat(await findUploads(context.database, job.id)).toString(),
-      }
-    : undefined;
-  const { source, sourceUrl, linkError } = await readSharedText(
-    context.outboundFetch,
-    job.input,
-    devicePage,
-  );
-  const candidates = await matchSource(context, job, source);
+/** The `matching` stage of an import. `near` is the user's location. */
+export async function matchSource(
+  context: Pick<Context, 'database' | 'placeSearch'>,
+  importSource: ImportSource,
+  near: Coordinates | undefined,
+): Promise<MatchResult> {
+  if ('places' in importSource) return matchDocument(context, importSource, near);
+
+  const { source, sourceUrl, linkError } = importSource;
+  const candidates = await extractCandidates(context, source, near);
   // The words around an unreadable link are enough only when they clearly name a restaurant.
   if (linkError && !candidates.some((candidate) => candidate.selected)) throw linkError;
   return { candidates, sourceUrl };
-}
-
-async function processScreenshots(
-  context: PipelineContext,
-  job: ImportJobRow,
-): Promise<PipelineResult> {
-  const images = await findUploads(context.database, job.id);
-  const source = await context.screenshotReader.readScreenshots(images);
-  return { candidates: await matchSource(context, job, source) };
-}
-
-async function processMapSource(
-  context: PipelineContext,
-  job: ImportJobRow,
-): Promise<PipelineResult> {
-  const [bytes] = await findUploads(context.database, job.id);
-  const document = bytes
-    ? await context.fileParser.parseFile({ name: job.input, bytes })
-    : await fetchMapDocument(context, job.input);
-  await markMatching(context.database, job);
-  return matchDocument(context, document, job.near ?? undefined);
-}
-
-async function matchSource(
-  context: PipelineContext,
-  job: ImportJobRow,
-  source: SourceText,
-): Promise<Candidate[]> {
-  await markMatching(context.database, job);
-  return extractCandidates(context, source, job.near ?? undefined);
 }

@@ -7,16 +7,23 @@ import { startPeriodicTask } from '../jobs/periodic-task';
 import type { Context } from '../services';
 import { runScopeTransaction } from '../sync/scope-transaction';
 import { countMagicImport } from './import-cap';
-import { ImportError } from './import-error';
-import { claimJob, finishAttempt, releaseLease, renewLease, type Attempt } from './job-leases';
-import { findCandidates, type PipelineContext, type PipelineResult } from './pipeline';
-import { UnreadablePostError } from './posts/post-reader';
+import { ImportError, UnreadablePostError } from './import-error';
+import {
+  claimJob,
+  finishAttempt,
+  markMatching,
+  releaseLease,
+  renewLease,
+  type Attempt,
+} from './job-leases';
+import { matchSource, readSource, type MatchResult, type SourceReaders } from './pipeline';
 import type { ImportJobRow } from './tables';
+import { findUploads } from './upload-queries';
 
 const LEASE_RENEWAL_INTERVAL_MS = 2 * SECOND_MS;
 
 /** Makes one attempt at a job. After an unexpected error, the sweep schedules the next. */
-export async function runImportJob(context: PipelineContext, id: string): Promise<void> {
+export async function runImportJob(context: Context & SourceReaders, id: string): Promise<void> {
   const { database, logger } = context;
   const job = await claimJob(database, id);
   if (!job) return;
@@ -27,7 +34,10 @@ export async function runImportJob(context: PipelineContext, id: string): Promis
     runTask: () => renewLease(database, job),
   });
   try {
-    await commitReview(context, job, await findCandidates(context, job));
+    const source = await readSource(context, job, await findUploads(database, id));
+    await markMatching(database, job);
+    const result = await matchSource(context, source, job.near ?? undefined);
+    await commitReview(context, job, result);
   } catch (error) {
     if (error instanceof ImportError || error instanceof ApiError) {
       await commitFailure(database, job, error);
@@ -44,7 +54,7 @@ export async function runImportJob(context: PipelineContext, id: string): Promis
 async function commitReview(
   context: Pick<Context, 'database' | 'clock'>,
   job: ImportJobRow,
-  { candidates, mapSource, sourceUrl }: PipelineResult,
+  { candidates, mapSource, sourceUrl }: MatchResult,
 ): Promise<void> {
   await runScopeTransaction(context, job.userId, async (transaction) => {
     const isCurrentAttempt = await finishAttempt(transaction.database, job, {

@@ -11,7 +11,6 @@ export interface TaggedPlace {
 
 /** The output of reading a post, page or screenshot, and the input of extraction. */
 export interface SourceText {
-  format: 'caption' | 'article' | 'screenshot';
   /** Plain text. In an article, each heading is a line that starts with "# ". */
   text: string;
   authorHandle?: string;

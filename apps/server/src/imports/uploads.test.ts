@@ -13,7 +13,7 @@ import {
 import { requestUpload, runImport, waitForImport } from '../../test/run-import';
 import { startTestServer, type TestServer, type TestUser } from '../../test/test-server';
 import { runScopeTransaction } from '../sync/scope-transaction';
-import { findUploads } from './job-queries';
+import { findUploads } from './upload-queries';
 
 let server: TestServer;
 let user: TestUser;
@@ -70,6 +70,14 @@ test("a phone's percent-encoded file name is decoded", async () => {
   const file = new File(['Name\nKumoya Ramen'], 'Caf%C3%A9s%20to%20try.csv');
   const { body } = await requestUpload(user, '/imports/file', [file]);
   expect(body).toMatchObject({ kind: 'mapList', input: 'Cafés to try.csv' });
+});
+
+test('empty lat and lng mean no location', async () => {
+  const file = new File(['Name\nKumoya Ramen'], 'places.csv');
+  const { body } = await requestUpload(user, '/imports/file', [file], { lat: '', lng: '' });
+
+  const job = server.database.selectFrom('importJobs').select('near').where('id', '=', body.id);
+  expect(await job.executeTakeFirst()).toEqual({ near: null });
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { ApiError } from '@restaurant-list/core/api-error';
 import { editSchema } from '@restaurant-list/core/edit';
 import type { Mutation, Outcome } from '@restaurant-list/core/sync';
+import { clamp } from 'es-toolkit';
 import { UnauthenticatedError } from '../http/errors';
 import type { Context } from '../services';
 import { applyEdit } from './apply-edit';
@@ -59,8 +60,8 @@ async function applyMutation(transaction: ScopeTransaction, mutation: Mutation):
   const { data: edit } = editSchema.safeParse(mutation.edit);
   if (!edit) throw new ApiError(400, 'invalid_edit', "This change isn't valid");
   // A device's clock may be ahead.
-  const createdAtMs = Math.min(Date.parse(mutation.createdAt), transaction.now.getTime());
-  await applyEdit(transaction, edit, new Date(Math.max(0, createdAtMs)).toISOString());
+  const createdAtMs = clamp(Date.parse(mutation.createdAt), 0, transaction.now.getTime());
+  await applyEdit(transaction, edit, new Date(createdAtMs).toISOString());
 }
 
 function findReceipt(

@@ -118,7 +118,7 @@ describe('cursors', () => {
   });
 
   test('a large import arrives in pages, each row once', async () => {
-    const { places } = await importPlaces(PAGE_WEIGHT + 1);
+    const places = await importPlaces(PAGE_WEIGHT + 1);
     await seedList(user, { places });
 
     expect((await sendSync(user)).userChanges?.places).toHaveLength(PAGE_WEIGHT);

@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { coordinatesSchema } from '@restaurant-list/core/geo';
 import { z } from 'zod';
 import { SetupError } from '../../command';
-import { parseEnvironment, type Environment } from '../../environment';
+import { httpUrlSchema, parseEnvironment, type Environment } from '../../environment';
 import type { BoundingBox } from '../cells';
 import { findCityBounds } from '../sources/city-bounds';
 import { openFileSource } from '../sources/file-source';
@@ -28,7 +28,6 @@ const OPTIONS = {
   replace: { type: 'boolean', default: false },
 } as const;
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const downloadSettingsSchema = z.object({
   OVERPASS_URL: httpUrlSchema.default('https://overpass-api.de/api/interpreter'),
   OVERTURE_CATALOG_URL: httpUrlSchema.default('https://stac.overturemaps.org/catalog.json'),

@@ -1,11 +1,10 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
 import { isGenericWord } from '@restaurant-list/core/names';
 import { roundDegrees } from '../cells';
-import { toReversedTerm, toTypeTerm, truncateTerm } from '../search-terms';
+import { getExactRange, getPrefixRange, toReversedTerm, toTypeTerm } from '../search-terms';
 import type { ParsedQuery } from './parsed-query';
 import { splitAtTypoWindows, type TypoWindow } from './typos';
 
-const LAST_CODE_POINT = '\u{10ffff}';
 /** A shorter prefix matches thousands of terms in a large city. */
 const MIN_SELECTIVE_LENGTH = 3;
 const MAX_SCANNED_WORD_COUNT = 2;
@@ -112,14 +111,6 @@ function planHeadScan({ key }: ParsedQuery, { head, tail }: TypoWindow): IndexSc
 function planTailScan({ key }: ParsedQuery, { head, tail }: TypoWindow): IndexScan {
   const range = getPrefixRange(toReversedTerm(tail));
   return { ...range, patterns: [`${head}%`], keyLength: key.length, rowLimit: 8 };
-}
-
-function getExactRange(term: string) {
-  return { minTerm: truncateTerm(term), maxTerm: truncateTerm(term) };
-}
-
-function getPrefixRange(prefix: string) {
-  return { minTerm: truncateTerm(prefix), maxTerm: truncateTerm(prefix) + LAST_CODE_POINT };
 }
 
 /** `fragment` needs no escaping, because a folded name has only letters and digits. */

@@ -1,6 +1,6 @@
-import { foldName } from '@restaurant-list/core/names';
+import { foldName, getDistinctiveKey } from '@restaurant-list/core/names';
 import type { CatalogPlace } from '../catalog-place';
-import { getDistinctiveKey, getFoldedNames, getTypeLabels, splitTokens } from '../search-terms';
+import { getFoldedNames, getKeySuffixes, getTypeLabels } from '../search-terms';
 import type { ParsedQuery } from './parsed-query';
 import { countPrefixTypos, countTypos, getMaxTypoCount } from './typos';
 
@@ -26,18 +26,13 @@ export function scoreText(query: ParsedQuery, place: CatalogPlace): number {
   const isTypeMatch =
     query.typeLabel !== undefined && getTypeLabels(place).includes(query.typeLabel);
   const nameScores = getFoldedNames(place).map((foldedName) => {
-    const suffixes = getTokenSuffixes(foldedName);
+    const suffixes = getKeySuffixes(foldedName);
     return (
       scoreLiteralMatch(query, foldedName, suffixes) ??
       Math.max(scoreTypoMatch(query, foldedName, suffixes), scoreWordMatch(query, place, suffixes))
     );
   });
   return Math.max(isTypeMatch ? TEXT_SCORES.type : 0, ...nameScores);
-}
-
-/** Returns the name's key from each token on: "thepalmcourt", "palmcourt", "court". */
-function getTokenSuffixes(foldedName: string): string[] {
-  return splitTokens(foldedName).map((_token, index, tokens) => tokens.slice(index).join(''));
 }
 
 function scoreLiteralMatch(

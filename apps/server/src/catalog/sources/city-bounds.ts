@@ -1,4 +1,5 @@
 import { toNameKey } from '@restaurant-list/core/names';
+import { clamp } from 'es-toolkit';
 import { SetupError } from '../../command';
 import { getBoundingBox, type BoundingBox } from '../cells';
 import { estimateCityRadiusMeters, loadGazetteer, type City } from '../gazetteer';
@@ -27,10 +28,7 @@ export async function findCityBounds(
   const radiusMeters = estimateCityRadiusMeters(city) * SUBURB_RADIUS_FACTOR;
   return {
     name: `${city.name}, ${countryNames.of(city.country)}`,
-    boundingBox: getBoundingBox(
-      city,
-      Math.min(MAX_RADIUS_METERS, Math.max(MIN_RADIUS_METERS, radiusMeters)),
-    ),
+    boundingBox: getBoundingBox(city, clamp(radiusMeters, MIN_RADIUS_METERS, MAX_RADIUS_METERS)),
   };
 }
 

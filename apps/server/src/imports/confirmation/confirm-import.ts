@@ -1,14 +1,14 @@
 import { ApiError } from '@restaurant-list/core/api-error';
 import type { Confirmation, ImportSummary } from '@restaurant-list/core/import-confirmation';
+import type { ImportJob } from '@restaurant-list/core/import-job';
 import { planImport, type AcceptedCandidate } from '@restaurant-list/core/import-plan';
 import type { PlaceSave } from '@restaurant-list/core/place-merge';
 import { isFutureDate, type Visit } from '@restaurant-list/core/visit';
-import { NotFoundError } from '../../http/errors';
 import { findAllPlaces } from '../../places/place-queries';
 import { savePlaces } from '../../places/place-service';
 import type { ScopeTransaction } from '../../sync/scope-transaction';
 import { addVisits } from '../../visits/visit-service';
-import type { ImportJobRow } from '../tables';
+import { lockJob, markJobDone } from '../job-queries';
 import { addToDestination } from './destination-lists';
 
 // An exported visit may have been logged in any time zone, and this one reaches each date first.
@@ -21,13 +21,7 @@ export async function confirmImport(
   { selections, destination }: Confirmation,
 ): Promise<ImportSummary> {
   const { database, userId, now } = transaction;
-  const job = await database
-    .selectFrom('importJobs')
-    .selectAll()
-    .where('id', '=', jobId)
-    .where('userId', '=', userId)
-    .forUpdate()
-    .executeTakeFirstOrThrow(() => new NotFoundError('This import is no longer available'));
+  const job = await lockJob(database, { userId, id: jobId });
   if (job.summary) return job.summary;
   if (job.status !== 'review') {
     throw new ApiError(409, 'import_not_in_review', 'This import has no places to add');
@@ -45,17 +39,13 @@ export async function confirmImport(
   const listOutcome = await addToDestination(transaction, destination, sourceLists, accepted);
 
   const summary = { importedCount, skippedCount: skipped.length, skipped, ...listOutcome };
-  await database
-    .updateTable('importJobs')
-    .set({ status: 'done', summary: JSON.stringify(summary) })
-    .where('id', '=', jobId)
-    .execute();
+  await markJobDone(database, jobId, summary);
   return summary;
 }
 
 function toPlaceSave(
   { candidate: { excerpt, row }, place }: AcceptedCandidate,
-  { kind, sourceUrl }: Pick<ImportJobRow, 'kind' | 'sourceUrl'>,
+  { kind, sourceUrl }: ImportJob,
   now: Date,
 ): PlaceSave {
   return {

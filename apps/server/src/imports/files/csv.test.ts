@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { MAX_ROW_COUNT } from '../map-lists/source-document';
+import { MAX_ROW_COUNT } from '../source-document';
 import { NO_NAME_COLUMN_MESSAGE, parseCsv } from './csv';
 
 const PLACE_URL = 'https://www.google.com/maps/place/Luna/data=!4m2!3m1!1s0x132f61:0xff';

@@ -7,7 +7,7 @@ import {
   createSourceList,
   type SourceDocument,
   type SourcePlace,
-} from '../map-lists/source-document';
+} from '../source-document';
 import { findFieldIndexes, type FieldIndexes } from './field-labels';
 import { parseLabelledRow } from './labelled-row';
 

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@restaurant-list/core/time';
 import { Piscina } from 'piscina';
 import { ImportError } from '../import-error';
-import type { SourceDocument } from '../map-lists/source-document';
+import type { SourceDocument } from '../source-document';
 import { TOO_MANY_VALUES_MESSAGE } from './parse-file';
 
 export const PARSER_TIMEOUT_MESSAGE =

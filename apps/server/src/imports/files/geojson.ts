@@ -7,7 +7,7 @@ import {
   createSourceList,
   type SourceDocument,
   type SourcePlace,
-} from '../map-lists/source-document';
+} from '../source-document';
 import { parseLabelledRow } from './labelled-row';
 import { parseOwnExport } from './own-export';
 import { parseSavedPlace } from './saved-places';

@@ -11,7 +11,7 @@ import {
   mergeDocuments,
   type SourceDocument,
   type SourcePlace,
-} from '../map-lists/source-document';
+} from '../source-document';
 import { parseLabelledRow } from './labelled-row';
 
 export const DAMAGED_KML_MESSAGE = 'This KML file is damaged or incomplete. Export it again.';

@@ -1,5 +1,5 @@
 import { parseCoordinatePair, parseCoordinates } from '@restaurant-list/core/coordinate-text';
-import { createLinkedPlace, parsePlaceLink, type SourcePlace } from '../map-lists/source-document';
+import { createLinkedPlace, parsePlaceLink, type SourcePlace } from '../source-document';
 import { findFieldIndexes, type Field, type FieldIndexes } from './field-labels';
 
 const MAX_LABEL_LENGTH = 60;

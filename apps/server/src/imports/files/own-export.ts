@@ -1,6 +1,6 @@
 import { exportSchema } from '../../exports/export-format';
 import { ImportError } from '../import-error';
-import { createSourcePlace, type SourceDocument } from '../map-lists/source-document';
+import { createSourcePlace, type SourceDocument } from '../source-document';
 
 /** Parses Restaurant List's own GeoJSON export, in which every value is restored as it is. */
 export function parseOwnExport(json: unknown): SourceDocument {

@@ -10,7 +10,7 @@ import {
 } from '../../../../../packages/core/test/arbitraries';
 import { getRunParameters } from '../../../../../packages/core/test/run-parameters';
 import { ImportError } from '../import-error';
-import { getDisplayName } from '../map-lists/source-document';
+import { getDisplayName } from '../source-document';
 import {
   NO_MAP_FILES_MESSAGE,
   NOT_UNICODE_MESSAGE,

@@ -10,7 +10,7 @@ import {
   createSourcePlace,
   mergeDocuments,
   type SourceDocument,
-} from '../map-lists/source-document';
+} from '../source-document';
 import { isTakeoutCsv, parseCsv } from './csv';
 import { parseGeoJson } from './geojson';
 import { parseKml } from './kml';

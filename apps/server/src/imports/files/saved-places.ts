@@ -1,6 +1,6 @@
 import { parseCoordinates } from '@restaurant-list/core/coordinate-text';
 import { z } from 'zod';
-import { createLinkedPlace, parsePlaceLink, type SourcePlace } from '../map-lists/source-document';
+import { createLinkedPlace, parsePlaceLink, type SourcePlace } from '../source-document';
 
 const optionalText = z.string().catch('');
 const optionalTimestamp = z

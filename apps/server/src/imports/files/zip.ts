@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { sumBy } from 'es-toolkit';
 import yauzl, { type Entry } from 'yauzl';
 import { ImportError } from '../import-error';
 
@@ -33,7 +34,7 @@ export async function unpackZip(
     for await (const entry of zipFile.eachEntry()) entries.push(entry);
 
     // The declared sizes are binding: yauzl aborts an entry that inflates past its own.
-    const unpackedBytes = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+    const unpackedBytes = sumBy(entries, (entry) => entry.uncompressedSize);
     if (unpackedBytes > MAX_UNPACKED_BYTES) throw new ImportError(UNPACKED_TOO_LARGE_MESSAGE);
 
     const files: ImportFile[] = [];

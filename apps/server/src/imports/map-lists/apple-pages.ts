@@ -1,6 +1,6 @@
 import { parseCoordinates } from '@restaurant-list/core/coordinate-text';
 import type { Document } from 'domhandler';
-import { findElements, parseHtml } from '../posts/html';
+import { findElements, parseHtml } from '../html';
 import {
   createLinkedPlace,
   createListDocument,
@@ -9,7 +9,7 @@ import {
   parsePlaceLink,
   type SourceDocument,
   type SourcePlace,
-} from './source-document';
+} from '../source-document';
 
 export function parseApplePlacePage(html: string): SourcePlace {
   const page = parseHtml(html);

@@ -8,11 +8,11 @@ import {
 import type { OutboundFetch } from '../../outbound/outbound-fetch';
 import type { FileParser } from '../files/file-parser';
 import { ImportError } from '../import-error';
+import { createLinkedPlace, type SourceDocument } from '../source-document';
 import { parseAppleGuidePage, parseApplePlacePage } from './apple-pages';
 import { BLOCKED_MESSAGE, fetchMapPage } from './fetch-map-page';
 import { fetchGoogleList } from './google-list';
 import { NOT_PUBLIC_MESSAGE } from './google-list-page';
-import { createLinkedPlace, type SourceDocument } from './source-document';
 
 export const NOT_A_LIST_MESSAGE =
   "This isn't a link to a saved list or a place. In Maps, open the list, tap Share and copy the link.";

@@ -3,7 +3,7 @@ import type { SourceList } from '@restaurant-list/core/map-source';
 import { SECOND_MS } from '@restaurant-list/core/time';
 import { z } from 'zod';
 import { ImportError } from '../import-error';
-import { createSourceList, createSourcePlace, type SourcePlace } from './source-document';
+import { createSourceList, createSourcePlace, type SourcePlace } from '../source-document';
 
 export const NOT_PUBLIC_MESSAGE = "This list isn't public";
 export const FORMAT_CHANGED_MESSAGE =

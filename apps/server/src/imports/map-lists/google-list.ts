@@ -1,12 +1,12 @@
 import type { OutboundFetch } from '../../outbound/outbound-fetch';
 import { ImportError } from '../import-error';
+import { createListDocument, type SourceDocument } from '../source-document';
 import { BLOCKED_MESSAGE, fetchMapPage } from './fetch-map-page';
 import {
   FORMAT_CHANGED_MESSAGE,
   parseGoogleListPage,
   type GoogleListPage,
 } from './google-list-page';
-import { createListDocument, type SourceDocument } from './source-document';
 
 const ENDPOINT_URL = 'https://www.google.com/maps/preview/entitylist/getlist';
 const PAGE_SIZE = 500;

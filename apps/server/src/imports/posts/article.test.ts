@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { redirectTo } from '../../../test/fake-sites';
 import { readFakeLink } from '../../../test/read-fake-link';
-import { UnreadablePostError } from './post-reader';
+import { UnreadablePostError } from '../import-error';
 
 const ARTICLE_URL = 'https://magazine.example/tacos';
 const LONG_PARAGRAPH = `<p>${'The tortillas are pressed to order. '.repeat(20)}</p>`;

@@ -1,6 +1,7 @@
 import type { Document } from 'domhandler';
-import { findElements, getVisibleText, parseHtml } from './html';
-import { UnreadablePostError, type PageFetcher, type Post } from './post-reader';
+import { findElements, getVisibleText, parseHtml } from '../html';
+import { UnreadablePostError } from '../import-error';
+import type { PageFetcher, Post } from './post-reader';
 import { findStructuredPlaces } from './structured-data';
 
 /** A page with less text than this is a shell that a script fills, or a login form. */
@@ -18,7 +19,7 @@ export async function readArticle(fetcher: PageFetcher, url: URL): Promise<Post>
   const taggedPlaces = findStructuredPlaces(document);
   const text = getArticleText(document);
   if (!text && taggedPlaces.length === 0) throw new UnreadablePostError();
-  return { url: removeTrackingParameters(page.url), format: 'article', text, taggedPlaces };
+  return { url: removeTrackingParameters(page.url), text, taggedPlaces };
 }
 
 function getArticleText(document: Document): string {

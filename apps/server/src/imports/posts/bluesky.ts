@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { parseJson, UnreadablePostError, type PostReader } from './post-reader';
+import { UnreadablePostError } from '../import-error';
+import { parseJson, type PostReader } from './post-reader';
 
 const POST_PATH = /^\/profile\/([\w.:-]+)\/post\/(\w+)/;
 const THREAD_URL = 'https://public.api.bsky.app/xrpc/app.bsky.feed.getPostThread';
@@ -19,12 +20,6 @@ export const blueskyReader: PostReader = {
     const reply = await fetcher(`${THREAD_URL}?depth=0&uri=${encodeURIComponent(uri)}`);
     const text = parseJson(threadSchema, reply?.text)?.thread.post.record.text;
     if (text === undefined) throw new UnreadablePostError();
-    return {
-      url: `https://bsky.app${path}`,
-      format: 'caption',
-      text,
-      authorHandle,
-      taggedPlaces: [],
-    };
+    return { url: `https://bsky.app${path}`, text, authorHandle, taggedPlaces: [] };
   },
 };

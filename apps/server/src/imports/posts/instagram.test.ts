@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { redirectTo } from '../../../test/fake-sites';
 import { readFakeLink } from '../../../test/read-fake-link';
-import { UnreadablePostError } from './post-reader';
+import { UnreadablePostError } from '../import-error';
 
 const POST_URL = 'https://www.instagram.com/p/Code_1-a/';
 const EMBED_URL = `${POST_URL}embed/captioned/`;

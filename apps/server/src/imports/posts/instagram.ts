@@ -1,6 +1,7 @@
 import type { AnyNode } from 'domhandler';
-import { findElements, getVisibleText, parseHtml } from './html';
-import { UnreadablePostError, type PageFetcher, type Post, type PostReader } from './post-reader';
+import { findElements, getVisibleText, parseHtml } from '../html';
+import { UnreadablePostError } from '../import-error';
+import type { PageFetcher, Post, PostReader } from './post-reader';
 
 const ORIGIN = 'https://www.instagram.com';
 const EMBED_SUFFIX = 'embed/captioned/';
@@ -87,5 +88,5 @@ function parseMetaCaption(document: AnyNode): Caption | undefined {
 }
 
 function toPost(url: string, caption: Caption): Post {
-  return { url, format: 'caption', taggedPlaces: [], ...caption };
+  return { url, taggedPlaces: [], ...caption };
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { readFakeLink } from '../../../test/read-fake-link';
-import { UnreadablePostError } from './post-reader';
+import { UnreadablePostError } from '../import-error';
 
 describe('YouTube', () => {
   const watchUrl = 'https://www.youtube.com/watch?v=abcdefghijk';

@@ -1,8 +1,6 @@
-import { UNREADABLE_POST_MESSAGE } from '@restaurant-list/core/import-job';
 import type { z } from 'zod';
 import { fetchPage, PageFetchError, type Page, type PageOptions } from '../../outbound/fetch-page';
 import type { OutboundFetch } from '../../outbound/outbound-fetch';
-import { ImportError } from '../import-error';
 import type { SourceText } from '../source-text';
 
 export interface Post extends SourceText {
@@ -22,13 +20,6 @@ export interface PostReader {
   domains: string[];
   /** Throws an UnreadablePostError when `url` is not a public post. */
   readPost: (fetcher: PageFetcher, url: URL) => Promise<Post>;
-}
-
-export class UnreadablePostError extends ImportError {
-  /** @param devicePageUrl A page that the user's phone may be able to fetch instead. */
-  constructor(readonly devicePageUrl: string | null = null) {
-    super(UNREADABLE_POST_MESSAGE);
-  }
 }
 
 export function createPageFetcher(

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createMalformedText } from '../../../../../packages/core/test/arbitraries';
 import { getRunParameters } from '../../../../../packages/core/test/run-parameters';
 import { readFakeLink } from '../../../test/read-fake-link';
-import { UnreadablePostError } from './post-reader';
+import { UnreadablePostError } from '../import-error';
 import { readSharedText } from './read-shared-text';
 
 const POST_URL = 'https://www.instagram.com/p/Code/';
@@ -30,7 +30,7 @@ test.each([
   ['a bare domain', 'Lunch at Nonna, reserved on booking.com'],
   ['a long text and a link', `${'Lunch at Nonna. '.repeat(20)}https://booking.com/`],
 ])('a caption with %s is read as it is', async (_description, input) => {
-  expect(await readFakeLink(input, PAGES)).toMatchObject({ format: 'caption', text: input });
+  expect(await readFakeLink(input, PAGES)).toMatchObject({ text: input });
 });
 
 const pageText = createMalformedText([

@@ -2,11 +2,12 @@ import { MAX_LINK_COMMENT_LENGTH } from '@restaurant-list/core/import-job';
 import { tipSchema } from '@restaurant-list/core/place';
 import LinkifyIt from 'linkify-it';
 import type { OutboundFetch } from '../../outbound/outbound-fetch';
+import { UnreadablePostError } from '../import-error';
 import type { SourceText } from '../source-text';
 import { readArticle } from './article';
 import { blueskyReader } from './bluesky';
 import { instagramReader, readDevicePage, type DevicePage } from './instagram';
-import { createPageFetcher, UnreadablePostError, type Post, type PostReader } from './post-reader';
+import { createPageFetcher, type Post, type PostReader } from './post-reader';
 import { tiktokReader } from './tiktok';
 import { xReader } from './x';
 import { youtubeReader } from './youtube';
@@ -23,7 +24,7 @@ interface SharedLink {
   comment: string;
 }
 
-interface SharedText {
+export interface SharedText {
   source: SourceText;
   sourceUrl?: string;
   /** Set when the link was unreadable, and `source` holds only the words around it. */
@@ -88,7 +89,7 @@ function findPostReader(hostname: string): PostReader | undefined {
 }
 
 function toCaption(text: string): SourceText {
-  return { format: 'caption', text, taggedPlaces: [] };
+  return { text, taggedPlaces: [] };
 }
 
 function toTipUrl(url: string): string | undefined {

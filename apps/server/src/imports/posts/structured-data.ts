@@ -3,8 +3,8 @@ import { MAX_PLACE_NAME_LENGTH } from '@restaurant-list/core/place';
 import type { AnyNode } from 'domhandler';
 import { textContent } from 'domutils';
 import { z } from 'zod';
+import { findElements, parseHtml } from '../html';
 import type { TaggedPlace } from '../source-text';
-import { findElements, parseHtml } from './html';
 import { parseJson } from './post-reader';
 
 const MAX_NESTING_DEPTH = 12;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { redirectTo } from '../../../test/fake-sites';
 import { readFakeLink } from '../../../test/read-fake-link';
-import { UnreadablePostError } from './post-reader';
+import { UnreadablePostError } from '../import-error';
 
 const ID = '7312345678901234567';
 const VIDEO_URL = `https://www.tiktok.com/@ada/video/${ID}`;

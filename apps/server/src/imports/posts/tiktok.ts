@@ -1,13 +1,8 @@
 import { textContent } from 'domutils';
 import { z } from 'zod';
-import { findElements, parseHtml } from './html';
-import {
-  parseJson,
-  UnreadablePostError,
-  type PageFetcher,
-  type Post,
-  type PostReader,
-} from './post-reader';
+import { findElements, parseHtml } from '../html';
+import { UnreadablePostError } from '../import-error';
+import { parseJson, type PageFetcher, type Post, type PostReader } from './post-reader';
 
 const ORIGIN = 'https://www.tiktok.com';
 const POST_PATH = /^\/(?:@([\w.-]*)\/(?:video|photo)|v)\/(\d+)/;
@@ -70,7 +65,6 @@ async function readPage(fetcher: PageFetcher, url: string): Promise<Post | undef
   const isRestaurantTag = poi && (poi.category === '' || FOOD_CATEGORY.test(poi.category));
   return {
     url,
-    format: 'caption',
     text: [desc, ...stickersOnItem.flatMap((sticker) => sticker.stickerText)].join('\n'),
     authorHandle: author?.uniqueId,
     taggedPlaces: isRestaurantTag ? [{ name: poi.name, address: poi.address }] : [],
@@ -82,5 +76,5 @@ async function readOembed(fetcher: PageFetcher, url: string): Promise<Post | und
   const oembed = parseJson(oembedSchema, reply?.text);
   if (!oembed) return undefined;
   const { title: text, author_unique_id: authorHandle } = oembed;
-  return { url, format: 'caption', text, authorHandle, taggedPlaces: [] };
+  return { url, text, authorHandle, taggedPlaces: [] };
 }

@@ -1,7 +1,8 @@
 import { textContent } from 'domutils';
 import { z } from 'zod';
-import { findElements, getVisibleText, parseHtml } from './html';
-import { parseJson, UnreadablePostError, type PageFetcher, type PostReader } from './post-reader';
+import { findElements, getVisibleText, parseHtml } from '../html';
+import { UnreadablePostError } from '../import-error';
+import { parseJson, type PageFetcher, type PostReader } from './post-reader';
 
 const STATUS_PATH = /^\/(\w+)(?:\/web)?\/status\/(\d{1,20})/;
 
@@ -18,7 +19,7 @@ export const xReader: PostReader = {
     const url = `https://x.com/${authorHandle}/status/${id}`;
     const text = (await readSyndicatedText(fetcher, id)) ?? (await readOembedText(fetcher, url));
     if (text === undefined) throw new UnreadablePostError();
-    return { url, format: 'caption', text, authorHandle, taggedPlaces: [] };
+    return { url, text, authorHandle, taggedPlaces: [] };
   },
 };
 

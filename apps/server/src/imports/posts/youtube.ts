@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { parseJson, UnreadablePostError, type PostReader } from './post-reader';
+import { UnreadablePostError } from '../import-error';
+import { parseJson, type PostReader } from './post-reader';
 
 const ORIGIN = 'https://www.youtube.com';
 const VIDEO_PATH = /^\/(?:(?:shorts|live|embed)\/)?([\w-]{11})\/?$/;
@@ -26,6 +27,6 @@ export const youtubeReader: PostReader = {
     const description = parseJson(z.string(), watchPage?.text.match(DESCRIPTION_PROPERTY)?.[1]);
     const text = [title, description].filter(Boolean).join('\n\n');
     if (!text) throw new UnreadablePostError();
-    return { url, format: 'caption', text, taggedPlaces: [] };
+    return { url, text, taggedPlaces: [] };
   },
 };

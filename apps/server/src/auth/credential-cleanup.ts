@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@restaurant-list/core/time';
-import { deleteExpiredChallenges } from '../auth/challenges';
-import { deleteExpiredSessions } from '../auth/sessions';
+import type { BackgroundTask } from '../jobs/job-queue';
+import { startPeriodicTask } from '../jobs/periodic-task';
 import type { Services } from '../services';
-import type { BackgroundTask } from './job-queue';
-import { startPeriodicTask } from './periodic-task';
+import { deleteExpiredChallenges } from './challenges';
+import { deleteExpiredSessions } from './sessions';
 
 export const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 

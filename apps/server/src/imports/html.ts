@@ -9,7 +9,7 @@ import {
   type Element,
 } from 'domhandler';
 import { Parser } from 'htmlparser2';
-import { UnreadablePostError } from './post-reader';
+import { UnreadablePostError } from './import-error';
 
 // Parsing takes quadratic time in the depth, and traversal is recursive. Browsers also stop at 512.
 const MAX_DEPTH = 512;

@@ -1,5 +1,5 @@
 import { ApiError, apiErrorSchema } from '@restaurant-list/core/api-error';
-import type { Api } from '../http/api';
+import type { Api } from './api';
 
 /** Responds with 501 on the POST `paths` of a feature whose optional settings are absent. */
 export function registerNotSetUpRoutes(api: Api, featureName: string, paths: string[]): void {

@@ -2,7 +2,7 @@ import { getDistanceMeters, type Coordinates } from '@restaurant-list/core/geo';
 import { splitNameWords } from '@restaurant-list/core/names';
 import { s1, s2 } from 's2js';
 import type { City, Gazetteer } from '../../catalog/gazetteer';
-import type { SourcePlace } from './source-document';
+import type { SourcePlace } from '../source-document';
 
 export const CITY_RADIUS_METERS = 40_000;
 // The cell in a Google id is typically 3 km from its place, and up to about 15 km.

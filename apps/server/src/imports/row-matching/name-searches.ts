@@ -1,7 +1,7 @@
+import { SEARCH_TIMEOUT_MS } from '@restaurant-list/core/place-search';
 import { SECOND_MS } from '@restaurant-list/core/time';
 import pMap from 'p-map';
 import pTimeout from 'p-timeout';
-import { SEARCH_TIMEOUT_MS } from '../extraction/extract-candidates';
 import {
   matchByName,
   NO_MATCH,

@@ -47,11 +47,8 @@ function isDescriptor(foldedPhrase: string): boolean {
 
 /** Returns `words` without their longest removable ending, or [] when there is none. */
 function removeLastPhrase(words: string[], isRemovable: (phrase: string) => boolean): string[] {
-  for (
-    let index = Math.max(1, words.length - MAX_PHRASE_WORD_COUNT);
-    index < words.length;
-    index++
-  ) {
+  const firstIndex = Math.max(1, words.length - MAX_PHRASE_WORD_COUNT);
+  for (let index = firstIndex; index < words.length; index++) {
     if (isRemovable(words.slice(index).join(' '))) return words.slice(0, index);
   }
   return [];

@@ -6,16 +6,16 @@ import type { PlaceDetails } from '@restaurant-list/core/place';
 import { loadGazetteer, type Gazetteer } from '../../catalog/gazetteer';
 import type { Context } from '../../services';
 import { ImportError } from '../import-error';
-import { NO_MATCH, type NameQuery, type RowMatch } from './name-matching';
-import { matchAllByName } from './name-searches';
-import { matchByPosition, type PositionedPlace } from './position-matching';
-import { getSearchAreas } from './search-areas';
 import {
   getDisplayName,
   ROW_BATCH_SIZE,
   type SourceDocument,
   type SourcePlace,
-} from './source-document';
+} from '../source-document';
+import { NO_MATCH, type NameQuery, type RowMatch } from './name-matching';
+import { matchAllByName } from './name-searches';
+import { matchByPosition, type PositionedPlace } from './position-matching';
+import { getSearchAreas } from './search-areas';
 
 const MAX_LIST_COUNT = 1000;
 

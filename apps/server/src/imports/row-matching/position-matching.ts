@@ -2,12 +2,13 @@ import { createHash } from 'node:crypto';
 import type { Coordinates } from '@restaurant-list/core/geo';
 import type { PlaceDetails } from '@restaurant-list/core/place';
 import { classifyPlace } from '@restaurant-list/core/place-type';
+import { chunk } from 'es-toolkit';
 import type { Gazetteer } from '../../catalog/gazetteer';
 import { findNeighbourhoods } from '../../catalog/neighbourhoods';
 import { findCatalogMatches } from '../../catalog/place-matches';
 import type { Database } from '../../database/connection';
+import { getDisplayName, ROW_BATCH_SIZE, type SourcePlace } from '../source-document';
 import { getNameVariants, hidesTypeConflict } from './name-variants';
-import { getDisplayName, ROW_BATCH_SIZE, type SourcePlace } from './source-document';
 
 export type PositionedPlace = SourcePlace & { coordinates: Coordinates };
 
@@ -21,8 +22,7 @@ export async function matchByPosition(
   places: PositionedPlace[],
 ): Promise<PlaceDetails[]> {
   const details: PlaceDetails[] = [];
-  for (let offset = 0; offset < places.length; offset += ROW_BATCH_SIZE) {
-    const batch = places.slice(offset, offset + ROW_BATCH_SIZE);
+  for (const batch of chunk(places, ROW_BATCH_SIZE)) {
     details.push(...(await matchBatch(database, gazetteer, batch)));
   }
   return details;

@@ -11,7 +11,7 @@ import {
   type PlaceDetails,
 } from '@restaurant-list/core/place';
 import { normalizeText, removeUnstorableCharacters } from '@restaurant-list/core/text';
-import { ImportError } from '../import-error';
+import { ImportError } from './import-error';
 
 export const MAX_ROW_COUNT = 25_000;
 /** Matching lets the event loop serve requests after this many rows. */
