@@ -6,6 +6,10 @@ export default defineConfig({
     include: ['{apps,packages,bench,scripts}/**/*.test.ts'],
     // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: 2,
+    // Files in one worker share the loaded server modules and the gazetteer.
+    isolate: false,
+    restoreMocks: true,
+    unstubEnvs: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

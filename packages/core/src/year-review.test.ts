@@ -1,9 +1,7 @@
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { buildPlace, buildVisit } from '../../../apps/server/test/builders';
 import type { Place } from './place';
 import { buildYearReview, getLatestOpenYear, getReviewYears } from './year-review';
-
-afterEach(() => vi.unstubAllEnvs());
 
 /** Reviews 2025 for places that have one visit in that year for each of their `ratings`. */
 function reviewPlaces(...seeds: (Partial<Place> & { ratings: number[] })[]) {
