@@ -1,11 +1,8 @@
-import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { afterAll, beforeEach, onTestFinished } from 'vitest';
+import { afterAll, beforeEach } from 'vitest';
 import { parseLoadArguments } from '../src/catalog/loading/load-arguments';
 import { runLoad } from '../src/catalog/loading/load-command';
 import type { Database } from '../src/database/connection';
@@ -40,12 +37,4 @@ export async function setUpCatalogLoader(database: Database) {
 
     listPlaces: () => database.selectFrom('catalogPlaces').selectAll().orderBy('id').execute(),
   };
-}
-
-/** Starts a stand-in for a data publisher on loopback for one test, and returns its URL. */
-export async function startPublisher(handleRequest: RequestListener) {
-  const server = createServer(handleRequest).listen(0, '127.0.0.1');
-  onTestFinished(() => server.close().closeAllConnections());
-  await once(server, 'listening');
-  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }

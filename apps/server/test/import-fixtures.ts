@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { seedCatalog } from './seed-catalog';
 import type { TestServer, TestUser } from './test-server';
@@ -24,6 +25,28 @@ export function seedCaptionPlaces(server: Pick<TestServer, 'database'>) {
       city: 'Leeds',
     })),
   );
+}
+
+/** Inserts a job in review, which no worker changes, and returns its id. */
+export async function seedImportJob(
+  { database, clock }: TestServer,
+  userId: string,
+  input: string,
+) {
+  const { id } = await database
+    .insertInto('importJobs')
+    .values({
+      userId,
+      requestId: randomUUID(),
+      kind: 'social',
+      input,
+      timeZone: 'UTC',
+      status: 'review',
+      createdAt: clock.now(),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
 }
 
 /** Renders `text` as a PNG, black on white. */

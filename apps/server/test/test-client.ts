@@ -26,3 +26,7 @@ export function createTestClient(baseUrl: string, headers: Record<string, string
     delete: (path: string) => sendRequest('DELETE', path),
   };
 }
+
+export function createSessionClient(baseUrl: string, token: string) {
+  return createTestClient(baseUrl, { authorization: `Bearer ${token}` });
+}

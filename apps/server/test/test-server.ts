@@ -16,7 +16,7 @@ import type { Services } from '../src/services';
 import { parseSettings } from '../src/settings';
 import { createFakeClock } from './fake-clock';
 import { createFakeMailer } from './fake-mailer';
-import { createTestClient } from './test-client';
+import { createSessionClient, createTestClient } from './test-client';
 import { openTestDatabase } from './test-database';
 
 interface TestServerOptions {
@@ -45,6 +45,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     PORT: String(port),
     SECRET_KEY: 'test-secret-key-of-32-characters',
     MAP_STYLE_URL: `${url}/missing-map-style.json`,
+    // Every test user signs in from one address.
+    RATE_LIMIT_SCALE: '10000',
     ...options.environment,
   });
   const clock = createFakeClock();
@@ -88,12 +90,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
         code: mailer.getLatestCode(email),
       });
       const { token, user } = signInResponseSchema.parse(response.body);
-      return {
-        id: user.id,
-        email,
-        token,
-        ...createTestClient(url, { authorization: `Bearer ${token}` }),
-      };
+      return { id: user.id, email, token, ...createSessionClient(url, token) };
     },
 
     async grantPremium(userId: string, durationMs = 30 * DAY_MS) {

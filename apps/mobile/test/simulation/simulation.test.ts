@@ -1,8 +1,8 @@
 import { FREE_LIST_CAP } from '@restaurant-list/core/plan';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { addFollower, addMember } from '../../../server/test/list-relations';
+import { addFollower, addMember } from '../../../server/test/share-list';
 import { seedList } from '../../../server/test/submit-edits';
-import { startTestServer, type TestServer } from '../../../server/test/test-server';
+import { startTestServer } from '../../../server/test/test-server';
 import { createTestDevice, type TestDevice } from '../test-device';
 import { getPredictableData } from './reference-model';
 import { runSimulation } from './simulation';
@@ -15,11 +15,7 @@ const seeds = Array.from(
   (_, index) => firstSeed + index,
 );
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '1000' } });
-});
+const server = await startTestServer();
 afterAll(() => server.stop());
 
 /** A Premium owner with a phone and two tabs, a free member with two phones, and a free follower. */
@@ -31,8 +27,8 @@ async function createDevices() {
   ];
   await server.grantPremium(owner.id);
   const listId = await seedList(owner, { isCollaborative: true });
-  await addMember(server.database, listId, member.id);
-  await addFollower(server.database, listId, follower.id);
+  await addMember(owner, listId, member);
+  await addFollower(owner, listId, follower);
 
   const devices = await Promise.all(
     [owner, owner, member, member, follower].map((user) => createTestDevice(server, user)),

@@ -20,7 +20,7 @@ import { startTestServer } from '../../test/test-server';
 import { subscribeToUpdates } from '../../test/test-socket';
 
 const registeredRoutes = recordRoutes();
-const server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '100' } });
+const server = await startTestServer();
 afterAll(() => server.stop());
 
 test('every route has a row', () => {

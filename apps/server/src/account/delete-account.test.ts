@@ -4,18 +4,20 @@ import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createFakeApple } from '../../dev/apple/fake-apple';
 import { createSubscriber, refundTransaction, submitTransaction } from '../../test/app-store';
 import { buildVisit } from '../../test/builders';
+import { seedImportJob } from '../../test/import-fixtures';
 import { addFollower, addMember, addPlacesToList } from '../../test/share-list';
 import { downloadCollection, seedList, sendSync, submitEdits } from '../../test/submit-edits';
-import { createTestClient } from '../../test/test-client';
+import { createSessionClient } from '../../test/test-client';
 import { generateEmail, startTestServer, type TestServer } from '../../test/test-server';
 import { systemClock } from '../clock';
+import { insertUploads } from '../imports/upload-queries';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
 
 async function signInWithApple({ anonymous, url }: TestServer, credential: object) {
   const { body } = await anonymous.post('/auth/apple', credential);
-  return createTestClient(url, { authorization: `Bearer ${body.token}` });
+  return createSessionClient(url, body.token);
 }
 
 async function createOtherUsersList() {
@@ -49,31 +51,9 @@ async function createUserWithEveryRecord() {
   const followed = await createOtherUsersList();
   await addFollower(followed.owner, followed.listId, user);
 
-  const jobId = await insertImportJob(user.id, privateText);
+  const jobId = await seedImportJob(server, user.id, privateText);
+  await insertUploads(server.database, jobId, [Buffer.from(privateText)]);
   return { user, identifiers: [user.id, user.email, claims.sub, privateText, ownListId, jobId] };
-}
-
-// Inserted directly, because a running job deletes its uploads by itself.
-async function insertImportJob(userId: string, input: string) {
-  const id = randomUUID();
-  await server.database
-    .insertInto('importJobs')
-    .values({
-      id,
-      userId,
-      requestId: randomUUID(),
-      input,
-      kind: 'screenshot',
-      status: 'review',
-      timeZone: 'UTC',
-      createdAt: server.clock.now(),
-    })
-    .execute();
-  await server.database
-    .insertInto('importUploads')
-    .values({ jobId: id, position: 0, bytes: Buffer.from(input) })
-    .execute();
-  return id;
 }
 
 /** Scans every column of every table in every schema. */

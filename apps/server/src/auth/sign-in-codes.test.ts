@@ -4,7 +4,9 @@ import { afterAll, expect, test } from 'vitest';
 import { createTestClient } from '../../test/test-client';
 import { generateEmail, startTestServer } from '../../test/test-server';
 
-const server = await startTestServer({ environment: { TRUSTED_PROXIES: 'loopback' } });
+const server = await startTestServer({
+  environment: { RATE_LIMIT_SCALE: '1', TRUSTED_PROXIES: 'loopback' },
+});
 afterAll(() => server.stop());
 
 async function requestCode(email = generateEmail(), client = server.anonymous) {

@@ -4,7 +4,7 @@ import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createMalformedText } from '../../../../packages/core/test/arbitraries';
 import { getRunParameters } from '../../../../packages/core/test/run-parameters';
 import { seedCatalog } from '../../test/seed-catalog';
-import { createTestClient } from '../../test/test-client';
+import { createSessionClient } from '../../test/test-client';
 import { startTestServer } from '../../test/test-server';
 
 const PARIS = { lat: 48.86, lng: 2.35 };
@@ -203,7 +203,7 @@ test('search is rate limited for each user', async () => {
   });
   onTestFinished(() => limitedServer.stop());
   const { token } = await server.signIn();
-  const client = createTestClient(limitedServer.url, { authorization: `Bearer ${token}` });
+  const client = createSessionClient(limitedServer.url, token);
 
   expect((await client.get('/places/search?q=umi')).status).toBe(200);
   expect((await client.get('/places/search?q=umi')).status).toBe(429);

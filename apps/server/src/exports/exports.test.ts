@@ -1,20 +1,17 @@
 import { CUISINES } from '@restaurant-list/core/cuisine';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { generateListEntries } from '../../dev/sample-map-lists';
 import { buildPlaceDetails, buildVisit } from '../../test/builders';
 import { confirmImport, runFileImport } from '../../test/confirm-import';
 import { downloadCollection, seedList, seedPlaces } from '../../test/submit-edits';
-import { startTestServer, type TestServer, type TestUser } from '../../test/test-server';
+import { startTestServer, type TestUser } from '../../test/test-server';
 import { savePlaces } from '../places/place-service';
 import { runScopeTransaction } from '../sync/scope-transaction';
 import { addVisits } from '../visits/visit-service';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '100' } });
-});
+const server = await startTestServer();
 afterAll(() => server.stop());
 
 const text = fc.string({ unit: 'binary' }).filter((value) => !value.includes('\0'));
@@ -128,10 +125,14 @@ describe('CSV', () => {
     return Papa.parse(csv, { header: true }).data;
   }
 
-  test('has a row for each place, with a negative number left a number', async () => {
-    expect(await exportPlace({ name: 'Caffè, "Luna"', lng: -73.9, note: 'a\nb' })).toMatchObject([
-      { Name: 'Caffè, "Luna"', Longitude: '-73.9', Note: 'a\nb', Lists: 'Rome' },
+  test('has a row for each place', async () => {
+    expect(await exportPlace({ name: 'Caffè, "Luna"', note: 'a\nb' })).toMatchObject([
+      { Name: 'Caffè, "Luna"', Note: 'a\nb', Lists: 'Rome' },
     ]);
+  });
+
+  test('does not escape a negative number', async () => {
+    expect(await exportPlace({ lng: -73.9 })).toMatchObject([{ Longitude: '-73.9' }]);
   });
 
   test.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1\n+1'])(

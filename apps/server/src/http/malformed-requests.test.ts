@@ -19,7 +19,7 @@ import { buildMutation, postSync } from '../../test/submit-edits';
 import { createTestClient } from '../../test/test-client';
 import { startTestServer } from '../../test/test-server';
 
-const server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '10000' } });
+const server = await startTestServer();
 const user = await server.signIn();
 const authorization = `Bearer ${user.token}`;
 afterAll(() => server.stop());

@@ -1,22 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { CAPTION, getImportsUsed, seedCaptionPlaces } from '../../test/import-fixtures';
 import { requestImport, runImport, waitForImport } from '../../test/run-import';
-import { startTestServer, type TestServer, type TestUser } from '../../test/test-server';
+import { startTestServer, type TestUser } from '../../test/test-server';
 import { runScopeTransaction } from '../sync/scope-transaction';
 
-let server: TestServer;
+const server = await startTestServer();
+afterAll(() => server.stop());
+await seedCaptionPlaces(server);
+// It is June in Auckland, and still May in UTC.
+server.clock.setTime('2030-05-31T18:00:00Z');
+
 let user: TestUser;
-beforeAll(async () => {
-  server = await startTestServer();
-  await seedCaptionPlaces(server);
-  // It is June in Auckland, and still May in UTC.
-  server.clock.setTime('2030-05-31T18:00:00Z');
-});
 beforeEach(async () => {
   user = await server.signIn();
 });
-afterAll(() => server.stop());
 
 async function runImports(count: number, timeZone = 'UTC') {
   for (let index = 0; index < count; index++) await runImport(user, CAPTION, { timeZone });

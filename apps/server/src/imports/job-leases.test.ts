@@ -1,7 +1,7 @@
-import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { getImportsUsed, seedCaptionPlaces } from '../../test/import-fixtures';
 import { requestImport, waitForImport } from '../../test/run-import';
-import { startTestServer, type TestServer } from '../../test/test-server';
+import { startTestServer } from '../../test/test-server';
 import { finishAttempt, type JobChanges } from './job-leases';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
@@ -19,13 +19,11 @@ function sendResponses() {
   for (const sendResponse of pendingResponses.splice(0)) sendResponse();
 }
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({ services: { outboundFetch } });
-  await seedCaptionPlaces(server);
-});
-afterEach(sendResponses);
+const server = await startTestServer({ services: { outboundFetch } });
 afterAll(() => server.stop());
+await seedCaptionPlaces(server);
+
+afterEach(sendResponses);
 
 function waitForAttempts(count: number) {
   return vi.waitUntil(() => pendingResponses.length === count, WAIT_OPTIONS);

@@ -1,7 +1,7 @@
 import { MAX_SCREENSHOT_BYTES } from '@restaurant-list/core/import-job';
 import { MAX_IMPORT_FILE_BYTES } from '@restaurant-list/core/map-source';
 import fc from 'fast-check';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createMalformedText } from '../../../../packages/core/test/arbitraries';
 import { getRunParameters } from '../../../../packages/core/test/run-parameters';
 import {
@@ -11,20 +11,18 @@ import {
   seedCaptionPlaces,
 } from '../../test/import-fixtures';
 import { requestUpload, runImport, waitForImport } from '../../test/run-import';
-import { startTestServer, type TestServer, type TestUser } from '../../test/test-server';
+import { startTestServer, type TestUser } from '../../test/test-server';
 import { runScopeTransaction } from '../sync/scope-transaction';
 import { findUploads } from './upload-queries';
 
-let server: TestServer;
+const server = await startTestServer();
+afterAll(() => server.stop());
+await seedCaptionPlaces(server);
+
 let user: TestUser;
-beforeAll(async () => {
-  server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '10' } });
-  await seedCaptionPlaces(server);
-});
 beforeEach(async () => {
   user = await server.signIn();
 });
-afterAll(() => server.stop());
 
 const buildFile = (byteCount: number) => new File([Buffer.alloc(byteCount)], 'upload');
 
@@ -52,7 +50,7 @@ test('images are deleted once read', async () => {
   expect(await findUploads(server.database, job.id)).toEqual([]);
 });
 
-test('a burst of screenshots does not hold up a caption', async () => {
+test('a burst of screenshots does not delay a caption', async () => {
   const screenshot = await buildScreenshot('Hello');
   const otherUser = await server.signIn();
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Edit } from '@restaurant-list/core/edit';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { addFollower, addMember } from '../../test/list-relations';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { addFollower, addMember } from '../../test/share-list';
 import {
   downloadCollection,
   seedList,
@@ -10,15 +10,12 @@ import {
   submitEdit,
   submitEdits,
 } from '../../test/submit-edits';
-import { startTestServer, type TestServer, type TestUser } from '../../test/test-server';
+import { startTestServer, type TestUser } from '../../test/test-server';
 
-let server: TestServer;
-let owner: TestUser;
-
-beforeAll(async () => {
-  server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '100' } });
-});
+const server = await startTestServer();
 afterAll(() => server.stop());
+
+let owner: TestUser;
 beforeEach(async () => {
   owner = await server.signIn();
 });
@@ -57,7 +54,7 @@ describe('creating a list', () => {
   });
 });
 
-test('a new name and a new emoji from two devices both land', async () => {
+test('a new name and a new emoji from two devices both apply', async () => {
   const listId = await seedList(owner);
   await submitEdits(
     owner,
@@ -68,12 +65,19 @@ test('a new name and a new emoji from two devices both land', async () => {
   expect((await sendSync(owner)).lists).toMatchObject([{ name: 'Tacos', emoji: '🌮' }]);
 });
 
-test('deleting a list, even twice, keeps its places', async () => {
+test('deleting a list keeps its places', async () => {
   const places = await seedPlaces(owner, [{}]);
   const listId = await seedList(owner, { places });
-  await submitEdits(owner, { type: 'list.delete', listId }, { type: 'list.delete', listId });
+  await submitEdits(owner, { type: 'list.delete', listId });
 
   expect(await downloadCollection(owner)).toMatchObject({ lists: [], entries: [], places });
+});
+
+test('deleting a list succeeds a second time', async () => {
+  const deletion: Edit = { type: 'list.delete', listId: await seedList(owner) };
+  await submitEdits(owner, deletion);
+
+  expect(await submitEdit(owner, deletion)).toMatchObject({ status: 'applied' });
 });
 
 test('adding a place twice gives one entry', async () => {
@@ -97,8 +101,9 @@ describe('a list with a member', () => {
     const places = await seedPlaces(owner, [
       { providerPlaceId: 'p_owner', name: 'By owner', note: 'Private' },
     ]);
-    listId = await seedList(owner, { places });
-    await addMember(server.database, listId, member.id);
+    await server.grantPremium(owner.id);
+    listId = await seedList(owner, { places, isCollaborative: true });
+    await addMember(owner, listId, member);
     await seedPlaces(member, [{ providerPlaceId: 'p_member', name: 'By member' }]);
     await submitEdits(member, { type: 'list.addEntries', listId, providerPlaceIds: ['p_member'] });
   });
@@ -147,7 +152,7 @@ describe('a list with a member', () => {
   });
 
   test('a removed member can no longer change their entries', async () => {
-    await server.database.deleteFrom('listMembers').where('userId', '=', member.id).execute();
+    await owner.delete(`/lists/${listId}/members/${member.id}`);
     await submitEdits(member, { type: 'place.delete', providerPlaceIds: ['p_member'] });
 
     expect(await getEntryNames(listId)).toEqual(['By member', 'By owner']);
@@ -155,7 +160,7 @@ describe('a list with a member', () => {
 
   test('follower privacy: a follower gets no note, address, token or user id', async () => {
     const follower = await server.signIn();
-    await addFollower(server.database, listId, follower.id);
+    await addFollower(owner, listId, follower);
 
     const responseText = JSON.stringify(await sendSync(follower));
     expect(responseText).toContain('By owner');

@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { RequestListener } from 'node:http';
 import { gzipSync } from 'node:zlib';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createFakeSites, redirectTo } from '../../test/fake-sites';
+import { startLoopbackServer } from '../../test/loopback-server';
 import { fetchPage, MAX_PAGE_BYTES, PageFetchError } from './fetch-page';
 import type { OutboundFetch } from './outbound-fetch';
 
@@ -11,21 +10,26 @@ const FIRST_URL = new URL('https://first.example/');
 
 /** Returns a fetch that sends every request to a loopback server. */
 async function startSite(handleRequest: RequestListener): Promise<OutboundFetch> {
-  const server = createServer(handleRequest);
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-  const { port } = server.address() as AddressInfo;
-  return (_url, init) => fetch(`http://127.0.0.1:${port}`, init);
+  const siteUrl = await startLoopbackServer(handleRequest);
+  return (_url, init) => fetch(siteUrl, init);
 }
 
-test('redirects are followed, and an http link is upgraded', async () => {
+test('redirects are followed', async () => {
   const { outboundFetch } = createFakeSites({
-    'https://first.example/': redirectTo('http://second.example/a'),
+    'https://first.example/': redirectTo('https://second.example/a'),
     'https://second.example/a': redirectTo('/b'),
     'https://second.example/b': 'Menu',
   });
   const page = await fetchPage(outboundFetch, FIRST_URL);
   expect([page.url.href, page.text]).toEqual(['https://second.example/b', 'Menu']);
+});
+
+test('a redirect to http is upgraded to https', async () => {
+  const { outboundFetch } = createFakeSites({
+    'https://first.example/': redirectTo('http://second.example/'),
+    'https://second.example/': 'Menu',
+  });
+  expect((await fetchPage(outboundFetch, FIRST_URL)).text).toBe('Menu');
 });
 
 test('a redirect loop fails', async () => {

@@ -1,7 +1,7 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { buildPlaceDetails, buildVisit } from '../../test/builders';
 import { downloadCollection, seedList, submitEdit, submitEdits } from '../../test/submit-edits';
-import { startTestServer, type TestServer, type TestUser } from '../../test/test-server';
+import { startTestServer, type TestUser } from '../../test/test-server';
 
 const details = buildPlaceDetails({ name: 'Trattoria Sole' });
 const otherDetails = buildPlaceDetails({ name: 'Osteria Luna', lat: 41.8 });
@@ -9,14 +9,11 @@ const { providerPlaceId } = details;
 const tip = { text: 'Order the carbonara', url: 'https://example.com/post' };
 const visit = buildVisit(providerPlaceId);
 
-let server: TestServer;
+const server = await startTestServer();
+afterAll(() => server.stop());
+
 let user: TestUser;
 let listId: string;
-
-beforeAll(async () => {
-  server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '100' } });
-});
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   user = await server.signIn();

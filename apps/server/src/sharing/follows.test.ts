@@ -5,7 +5,7 @@ import { downloadCollection, seedList, submitEdits } from '../../test/submit-edi
 import { startTestServer } from '../../test/test-server';
 import { MAX_SUBSCRIBED_LIST_COUNT } from './limits';
 
-const server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '100' } });
+const server = await startTestServer();
 afterAll(() => server.stop());
 
 async function arrangeSharedList() {

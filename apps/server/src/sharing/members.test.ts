@@ -6,7 +6,7 @@ import { downloadCollection, seedList, submitEdits } from '../../test/submit-edi
 import { startTestServer } from '../../test/test-server';
 import { MAX_MEMBER_COUNT } from './limits';
 
-const server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '100' } });
+const server = await startTestServer();
 afterAll(() => server.stop());
 
 async function arrangeInvite() {
@@ -19,7 +19,7 @@ async function arrangeInvite() {
 describe('an invite', () => {
   test('needs a collaborative list', async () => {
     const owner = await server.signIn();
-    const listId = await seedList(owner, {});
+    const listId = await seedList(owner);
     expect((await owner.post(`/lists/${listId}/links/invite`)).body.code).toBe('not_collaborative');
   });
 
@@ -88,8 +88,8 @@ describe('joining', () => {
 
   test('lets a free user with two lists add a place', async () => {
     const { owner, friend, listId } = await arrangeInvite();
-    await seedList(friend, {});
-    await seedList(friend, {});
+    await seedList(friend);
+    await seedList(friend);
     await addMember(owner, listId, friend);
     await addPlacesToList(friend, listId, ['Luna']);
     expect((await downloadCollection(owner)).entries).toMatchObject([

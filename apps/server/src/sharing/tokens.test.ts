@@ -17,7 +17,6 @@ await writeFile(join(webAppDirectory, 'index.html'), '<!doctype html>');
 const logLines: string[] = [];
 const server = await startTestServer({
   webAppDirectory,
-  environment: { RATE_LIMIT_SCALE: '100' },
   services: { logger: createLogger('trace', { write: (line) => logLines.push(line) }) },
 });
 afterAll(async () => {

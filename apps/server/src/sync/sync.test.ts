@@ -4,9 +4,9 @@ import { MAX_TIP_LENGTH } from '@restaurant-list/core/place';
 import type { PlaceSave } from '@restaurant-list/core/place-merge';
 import type { Cursor } from '@restaurant-list/core/sync';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { buildPlaceDetails } from '../../test/builders';
-import { addMember } from '../../test/list-relations';
+import { addMember } from '../../test/share-list';
 import {
   buildMutation,
   downloadCollection,
@@ -16,19 +16,16 @@ import {
   sendSync,
   submitEdits,
 } from '../../test/submit-edits';
-import { startTestServer, type TestServer, type TestUser } from '../../test/test-server';
+import { startTestServer, type TestUser } from '../../test/test-server';
 import { addEntries } from '../lists/entry-service';
 import { savePlaces } from '../places/place-service';
 import { PAGE_WEIGHT } from './pull';
 import { runScopeTransaction } from './scope-transaction';
 
-let server: TestServer;
-let user: TestUser;
-
-beforeAll(async () => {
-  server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '100' } });
-});
+const server = await startTestServer();
 afterAll(() => server.stop());
+
+let user: TestUser;
 beforeEach(async () => {
   user = await server.signIn();
 });
@@ -105,7 +102,7 @@ describe('cursors', () => {
     expect((await sendSync(user, { userCursor })).userChanges).toBeNull();
   });
 
-  test('a deletion reaches an older cursor but not a new device', async () => {
+  test('a deletion reaches an older cursor', async () => {
     const [{ providerPlaceId }] = await seedPlaces(user, [{}, {}]);
     const userCursor = (await sendSync(user)).userChanges?.cursor;
     await submitEdits(user, { type: 'place.delete', providerPlaceIds: [providerPlaceId] });
@@ -114,6 +111,12 @@ describe('cursors', () => {
       places: [],
       deletedProviderPlaceIds: [providerPlaceId],
     });
+  });
+
+  test('a new device gets no deletions', async () => {
+    const [{ providerPlaceId }] = await seedPlaces(user, [{}, {}]);
+    await submitEdits(user, { type: 'place.delete', providerPlaceIds: [providerPlaceId] });
+
     expect((await sendSync(user)).userChanges?.deletedProviderPlaceIds).toEqual([]);
   });
 
@@ -136,13 +139,14 @@ describe('cursors', () => {
   });
 
   test('commit order: a reader that races eight writers misses no row', async () => {
-    const listId = await seedList(user);
+    await server.grantPremium(user.id);
+    const listId = await seedList(user, { isCollaborative: true });
     const members = await Promise.all(Array.from({ length: 8 }, () => server.signIn()));
     let runningWriterCount = members.length;
-    const writers = members.map(async ({ id }) => {
-      await addMember(server.database, listId, id);
+    const writers = members.map(async (member) => {
+      await addMember(user, listId, member);
       for (let count = 0; count < 15; count++) {
-        await runScopeTransaction(server, id, (transaction) =>
+        await runScopeTransaction(server, member.id, (transaction) =>
           addEntries(transaction, listId, [buildPlaceDetails()]),
         );
       }

@@ -1,18 +1,15 @@
 import type { EditOf } from '@restaurant-list/core/edit';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { buildVisit } from '../../test/builders';
 import { downloadCollection, seedPlaces, submitEdit, submitEdits } from '../../test/submit-edits';
-import { startTestServer, type TestServer, type TestUser } from '../../test/test-server';
+import { startTestServer, type TestUser } from '../../test/test-server';
 
 const visit = buildVisit('p_sole');
 
-let server: TestServer;
-let user: TestUser;
-
-beforeAll(async () => {
-  server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '100' } });
-});
+const server = await startTestServer();
 afterAll(() => server.stop());
+
+let user: TestUser;
 beforeEach(async () => {
   server.clock.setTime('2026-12-31T20:00:00Z');
   user = await server.signIn();

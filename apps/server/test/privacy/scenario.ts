@@ -3,9 +3,10 @@ import type { Edit } from '@restaurant-list/core/edit';
 import { findOrCreateUser } from '../../src/account/users';
 import { createSession } from '../../src/auth/sessions';
 import { buildPlaceDetails, buildVisit } from '../builders';
+import { seedImportJob } from '../import-fixtures';
 import { addFollower, addMember, createLinkToken } from '../share-list';
 import { seedList, submitEdits } from '../submit-edits';
-import { createTestClient } from '../test-client';
+import { createSessionClient } from '../test-client';
 import type { TestServer, TestUser } from '../test-server';
 
 /** From the least access to the most, so that the owner's deletions come last. */
@@ -56,7 +57,7 @@ export async function createScenario(server: TestServer) {
     share: await createLinkToken(owner, listId, 'share'),
     invite: await createLinkToken(owner, listId, 'invite'),
   };
-  const importId = await insertImportJob(server, owner);
+  const importId = await seedImportJob(server, owner.id, buildMarker('owner', 'caption'));
   return { server, actors, listId, privateListId, importId, tokens, revokedInviteToken };
 }
 
@@ -69,32 +70,9 @@ async function createActor(
 
   const { id } = await findOrCreateUser(database, email, clock.now());
   const token = await createSession(database, id, clock.now());
-  const actor = {
-    role,
-    email,
-    id,
-    token,
-    ...createTestClient(url, { authorization: `Bearer ${token}` }),
-  };
+  const actor = { role, email, id, token, ...createSessionClient(url, token) };
   await submitEdits(actor, ...buildPrivateEdits(role));
   return actor;
-}
-
-async function insertImportJob({ database, clock }: TestServer, { id: userId, role }: Actor) {
-  const { id } = await database
-    .insertInto('importJobs')
-    .values({
-      userId,
-      requestId: randomUUID(),
-      kind: 'social',
-      input: buildMarker(role, 'caption'),
-      timeZone: 'UTC',
-      status: 'review',
-      createdAt: clock.now(),
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
 }
 
 function buildPrivateEdits(role: Role): Edit[] {

@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
-import { setUpCatalogLoader, startPublisher } from '../../../test/catalog-loader';
+import { setUpCatalogLoader } from '../../../test/catalog-loader';
+import { startLoopbackServer } from '../../../test/loopback-server';
 import { openTestDatabase } from '../../../test/test-database';
 
 const { connection, close } = await openTestDatabase();
@@ -12,7 +13,7 @@ const NODE = { type: 'node', id: 1, lat: 38.711, lon: -9.13, tags: TAGS };
 /** Loads `city` from a server that answers with `body`, and returns the query that it received. */
 async function loadCity(city: string, body: object, status = 200) {
   let query = '';
-  const url = await startPublisher((request, response) => {
+  const url = await startLoopbackServer((request, response) => {
     query = new URL(request.url ?? '', url).searchParams.get('data') ?? '';
     response.writeHead(status).end(JSON.stringify(body));
   });
@@ -89,7 +90,7 @@ test("a city's neighbourhoods are applied to its places", async () => {
 
 test('a busy server is asked again', async () => {
   const statuses = [504, 200];
-  const url = await startPublisher((_request, response) =>
+  const url = await startLoopbackServer((_request, response) =>
     response.writeHead(statuses.shift() ?? 500).end(JSON.stringify({ elements: [NODE] })),
   );
   expect(await loadPlaces(['--city', 'Lisbon'], { OVERPASS_URL: url })).toContain('1 added');

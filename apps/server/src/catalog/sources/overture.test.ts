@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { getRunParameters } from '../../../../../packages/core/test/run-parameters';
-import { setUpCatalogLoader, startPublisher } from '../../../test/catalog-loader';
+import { setUpCatalogLoader } from '../../../test/catalog-loader';
+import { startLoopbackServer } from '../../../test/loopback-server';
 import { buildOvertureFile } from '../../../test/overture-file';
 import { openTestDatabase } from '../../../test/test-database';
 import { convertOvertureRow, OVERTURE_COLUMNS } from './overture-rows';
@@ -34,7 +35,7 @@ async function startRelease(placesFile: Buffer) {
     }).map(([directory, file]) => [`release/2026-11-18.0/theme=${directory}/part-0.parquet`, file]),
   );
   let sentByteCount = 0;
-  const url = await startPublisher((request, response) => {
+  const url = await startLoopbackServer((request, response) => {
     const { pathname, searchParams } = new URL(request.url ?? '', url);
     if (pathname === '/catalog.json') return response.end('{"latest":"2026-11-18.0"}');
     if (pathname === '/') {

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createFakeGoogleMaps, type FakeListEntry } from '../../../dev/fake-google-maps';
 import { generateListEntries } from '../../../dev/sample-map-lists';
 import { buildPlaceDetails } from '../../../test/builders';
@@ -7,7 +7,7 @@ import { createFakeSites } from '../../../test/fake-sites';
 import { runImport } from '../../../test/run-import';
 import { seedCatalog } from '../../../test/seed-catalog';
 import { downloadCollection, seedList, seedPlaces, submitEdits } from '../../../test/submit-edits';
-import { startTestServer, type TestServer, type TestUser } from '../../../test/test-server';
+import { startTestServer, type TestUser } from '../../../test/test-server';
 
 const ZANZARA = { name: 'Trattoria Zanzara', lat: 41.9, lng: 12.49 };
 const LUNA = { name: 'Luna Sushi', lat: 41.91, lng: 12.48 };
@@ -18,22 +18,19 @@ const ARTICLE_URL = 'https://food.example/rome';
 
 const googleMaps = createFakeGoogleMaps();
 const sites = createFakeSites({ [ARTICLE_URL]: `<article><p>${SENTENCE}</p></article>` });
-let server: TestServer;
-let user: TestUser;
 
-beforeAll(async () => {
-  server = await startTestServer({
-    environment: { RATE_LIMIT_SCALE: '100' },
-    services: {
-      outboundFetch: async (url, init) =>
-        googleMaps.handleRequest(url) ?? sites.outboundFetch(url, init),
-    },
-  });
-  await seedCatalog(server, [
-    { id: 'zanzara', ...ZANZARA, address: '1 Via Roma', city: 'Rome', type: 'pizza' },
-  ]);
+const server = await startTestServer({
+  services: {
+    outboundFetch: async (url, init) =>
+      googleMaps.handleRequest(url) ?? sites.outboundFetch(url, init),
+  },
 });
 afterAll(() => server.stop());
+await seedCatalog(server, [
+  { id: 'zanzara', ...ZANZARA, address: '1 Via Roma', city: 'Rome', type: 'pizza' },
+]);
+
+let user: TestUser;
 beforeEach(async () => {
   user = await server.signIn();
 });
@@ -147,7 +144,7 @@ test('a job adds 2,000 places, and the next one adds the rest', async () => {
 });
 
 describe('selections', () => {
-  test('an unticked candidate is skipped by name', async () => {
+  test('an unselected candidate is skipped by name', async () => {
     const summary = await confirmImport(user, await reviewList([ZANZARA, LUNA]), {
       selections: [{ index: 0 }],
     });

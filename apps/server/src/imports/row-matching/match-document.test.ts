@@ -1,6 +1,6 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
 import { s2 } from 's2js';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { seedCatalog } from '../../../test/seed-catalog';
 import { openTestDatabase } from '../../../test/test-database';
 import { createPlaceSearch } from '../../catalog/place-search';
@@ -12,23 +12,18 @@ const PARIS = { lat: 48.86, lng: 2.35 };
 const TOKYO = { lat: 35.68, lng: 139.76 };
 const TAKEOUT_HEADER = 'Title,Note,URL';
 
-let testDatabase: Awaited<ReturnType<typeof openTestDatabase>>;
-
-beforeAll(async () => {
-  testDatabase = await openTestDatabase();
-  await seedCatalog(testDatabase.connection, [
-    { id: 'zanzara-rome', name: 'Zanzara', lat: 41.93, lng: 12.5 },
-    { id: 'zanzara-paris', name: 'Zanzara', ...PARIS },
-    { id: 'brio-north', name: 'Brio', address: 'Via Alta 7', lat: 41.95, lng: 12.5 },
-    { id: 'brio-south', name: 'Brio', address: 'Via Bassa 12', lat: 41.86, lng: 12.5 },
-    { id: 'orso', name: 'Orso Inn & Garden', lat: 41.91, lng: 12.5 },
-    { id: 'nino', name: 'Nino Coffee', lat: 41.92, lng: 12.5 },
-  ]);
-});
-afterAll(() => testDatabase.close());
+const { connection, close } = await openTestDatabase();
+afterAll(close);
+await seedCatalog(connection, [
+  { id: 'zanzara-rome', name: 'Zanzara', lat: 41.93, lng: 12.5 },
+  { id: 'zanzara-paris', name: 'Zanzara', ...PARIS },
+  { id: 'brio-north', name: 'Brio', address: 'Via Alta 7', lat: 41.95, lng: 12.5 },
+  { id: 'brio-south', name: 'Brio', address: 'Via Bassa 12', lat: 41.86, lng: 12.5 },
+  { id: 'orso', name: 'Orso Inn & Garden', lat: 41.91, lng: 12.5 },
+  { id: 'nino', name: 'Nino Coffee', lat: 41.92, lng: 12.5 },
+]);
 
 async function matchLines(lines: string[], userLocation?: Coordinates) {
-  const { connection } = testDatabase;
   const context = { ...connection, placeSearch: createPlaceSearch(connection) };
   const { candidates } = await matchDocument(context, parseCsv(lines.join('\n'), ''), userLocation);
   return candidates.map(({ match, selected }) => ({ id: match?.providerPlaceId, selected }));
@@ -85,7 +80,7 @@ test.each([
   ['another house number', 'Brio,99 Via Nuova,Rome'],
   ['a similar name', 'Orso Inn,,Rome'],
   ['a name with no location at all', 'Nino Coffee,,'],
-])('offers %s unticked', async (_description, row) => {
+])('offers %s unselected', async (_description, row) => {
   expect(await matchLines(['Name,Address,City', row])).toEqual([
     { id: expect.any(String), selected: false },
   ]);

@@ -5,7 +5,7 @@ import { seedList, submitEdits } from '../../../test/submit-edits';
 import { startTestServer, type TestUser } from '../../../test/test-server';
 import { ACTIVITY_PAGE_SIZE } from './activity-page';
 
-const server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '100' } });
+const server = await startTestServer();
 afterAll(() => server.stop());
 
 async function signInAs(displayName: string) {
@@ -40,7 +40,7 @@ async function getPlaceNames(user: TestUser) {
 
 test('additions to several lists come newest first', async () => {
   const { owner, follower, listId } = await arrangeFollowedList();
-  const otherListId = await seedList(owner, {});
+  const otherListId = await seedList(owner);
   await addFollower(owner, otherListId, follower);
   await addPlacesToList(owner, listId, ['First']);
   await addPlacesToList(owner, otherListId, ['Second']);

@@ -8,7 +8,7 @@ import { openTestSocket, subscribeToUpdates } from '../../../test/test-socket';
 import { CLOSE_CODES } from './live-socket';
 
 // Every write goes to `server` and every socket to `socketServer`, a second instance.
-const server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '100' } });
+const server = await startTestServer();
 const socketServer = await startTestServer({ databaseUrl: server.databaseUrl });
 afterAll(async () => {
   await socketServer.stop();
@@ -58,7 +58,7 @@ describe('a poke', () => {
 
   test('arrives for a list that was followed after connecting', async () => {
     const { owner, friend, socket } = await arrangeSubscriber(addFollower);
-    const laterListId = await seedList(owner, {});
+    const laterListId = await seedList(owner);
     await addFollower(owner, laterListId, friend);
     await socket.waitForPoke(laterListId);
 
@@ -95,7 +95,7 @@ describe('losing a list', () => {
 
     await addPlacesToList(owner, listId, ['Sole']);
     // Notifications arrive in commit order, so a poke for the addition would precede this one.
-    const ownListId = await seedList(friend, {});
+    const ownListId = await seedList(friend);
 
     expect((await socket.waitForPoke()).listIds).toEqual([ownListId]);
   });
