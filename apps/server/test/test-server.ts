@@ -16,10 +16,11 @@ import type { Services } from '../src/services';
 import { parseSettings } from '../src/settings';
 import { createFakeClock } from './fake-clock';
 import { createFakeMailer } from './fake-mailer';
+import { setPremiumUntil } from './seed-user';
 import { createSessionClient, createTestClient } from './test-client';
 import { openTestDatabase } from './test-database';
 
-interface TestServerOptions {
+export interface TestServerOptions {
   /** An existing database, such as another instance's. The default is a throwaway one. */
   databaseUrl?: string;
   environment?: Environment;
@@ -93,14 +94,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
       return { id: user.id, email, token, ...createSessionClient(url, token) };
     },
 
-    async grantPremium(userId: string, durationMs = 30 * DAY_MS) {
-      const premiumUntil = new Date(clock.now().getTime() + durationMs);
-      await connection.database
-        .updateTable('users')
-        .set({ premiumUntil })
-        .where('id', '=', userId)
-        .execute();
-    },
+    grantPremium: (userId: string, durationMs = 30 * DAY_MS) =>
+      setPremiumUntil(connection.database, userId, new Date(clock.now().getTime() + durationMs)),
 
     async stop() {
       await server.close();

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Edit } from '@restaurant-list/core/edit';
-import { findOrCreateUser } from '../../src/account/users';
-import { createSession } from '../../src/auth/sessions';
 import { buildPlaceDetails, buildVisit } from '../builders';
 import { seedImportJob } from '../import-fixtures';
+import { seedUser } from '../seed-user';
 import { addFollower, addMember, createLinkToken } from '../share-list';
 import { seedList, submitEdits } from '../submit-edits';
-import { createSessionClient } from '../test-client';
 import type { TestServer, TestUser } from '../test-server';
 
 /** From the least access to the most, so that the owner's deletions come last. */
@@ -61,16 +59,11 @@ export async function createScenario(server: TestServer) {
   return { server, actors, listId, privateListId, importId, tokens, revokedInviteToken };
 }
 
-async function createActor(
-  { url, database, clock, anonymous }: TestServer,
-  role: Role,
-): Promise<Actor> {
+async function createActor({ url, database, anonymous }: TestServer, role: Role): Promise<Actor> {
   const email = `${buildMarker(role, 'email')}+${randomUUID()}@example.com`;
   if (role === 'signedOut') return { role, email, id: randomUUID(), token: '', ...anonymous };
 
-  const { id } = await findOrCreateUser(database, email, clock.now());
-  const token = await createSession(database, id, clock.now());
-  const actor = { role, email, id, token, ...createSessionClient(url, token) };
+  const actor = { role, ...(await seedUser(database, url, email)) };
   await submitEdits(actor, ...buildPrivateEdits(role));
   return actor;
 }
