@@ -171,6 +171,12 @@ describe('duplicates', () => {
     ]);
   });
 
+  test('two records that join one place both fill it in', async () => {
+    const third = { ...SOLE, id: 'osm:way/2', website: 'https://sole.example' };
+    await loadRecords([FIRST, SECOND, third]);
+    expect(await listPlaces()).toMatchObject([{ phone: SECOND.phone, website: third.website }]);
+  });
+
   test('records of one source are never joined', async () => {
     await loadRecords([FIRST]);
     await loadRecords([{ ...FIRST, id: 'city:2' }]);

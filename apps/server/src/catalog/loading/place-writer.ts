@@ -42,6 +42,8 @@ async function planChanges(database: Database, places: NewPlace[]): Promise<Plac
   const unknownPlaces = places.filter(({ id }) => !storedById.has(id));
   const duplicates = await findMatchingRows(database, unknownPlaces);
   const duplicatesById = new Map(unknownPlaces.map(({ id }, index) => [id, duplicates[index]]));
+  // Several records can join one place, and each adds to the result of the previous one.
+  const joinedById = new Map<string, NewPlace>();
 
   return places.map((place): PlaceChange => {
     const stored = storedById.get(place.id);
@@ -54,7 +56,9 @@ async function planChanges(database: Database, places: NewPlace[]): Promise<Plac
     }
     const duplicate = duplicatesById.get(place.id);
     if (duplicate && !duplicate.isApproximate) {
-      return { outcome: 'joined', place: joinPlaces(duplicate, place), previous: duplicate };
+      const joinedPlace = joinPlaces({ ...duplicate, ...joinedById.get(duplicate.id) }, place);
+      joinedById.set(duplicate.id, joinedPlace);
+      return { outcome: 'joined', place: joinedPlace, previous: duplicate };
     }
     return { outcome: 'added', place, previous: duplicate };
   });
@@ -68,7 +72,7 @@ async function applyChanges(database: Database, changes: PlaceChange[]): Promise
     database,
     writes.flatMap(({ previous }) => previous?.rowId ?? []),
   );
-  // Two records can join the same place.
+  // Of several changes to one place, the last includes the others.
   const placesById = new Map(writes.map(({ place }) => [place.id, place]));
   await insertPlaces(database, [...placesById.values()]);
 }
