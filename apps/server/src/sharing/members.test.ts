@@ -5,6 +5,7 @@ import { addFollower, addMember, addPlacesToList, createLinkToken } from '../../
 import { downloadCollection, seedList, submitEdits } from '../../test/submit-edits';
 import { startTestServer } from '../../test/test-server';
 import { MAX_MEMBER_COUNT } from './limits';
+import { MAX_GUESSES_PER_USER } from './token-guard';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -14,6 +15,18 @@ async function arrangeInvite() {
   await server.grantPremium(owner.id);
   const listId = await seedList(owner, { name: 'Rome', isCollaborative: true });
   return { owner, friend, listId, token: await createLinkToken(owner, listId, 'invite') };
+}
+
+async function fillWithMembers(listId: string) {
+  await sql`
+      with created as (
+        insert into users (import_month, created_at)
+        select '2026-01', now() from generate_series(1, ${MAX_MEMBER_COUNT})
+        returning id
+      )
+      insert into list_members (list_id, user_id, since, last_seen_at)
+      select ${listId}, id, now(), now() from created
+    `.execute(server.database);
 }
 
 describe('an invite', () => {
@@ -74,16 +87,17 @@ describe('joining', () => {
 
   test('is refused when the list is full', async () => {
     const { friend, listId, token } = await arrangeInvite();
-    await sql`
-      with created as (
-        insert into users (import_month, created_at)
-        select '2026-01', now() from generate_series(1, ${MAX_MEMBER_COUNT})
-        returning id
-      )
-      insert into list_members (list_id, user_id, since, last_seen_at)
-      select ${listId}, id, now(), now() from created
-    `.execute(server.database);
+    await fillWithMembers(listId);
     expect((await friend.post(`/invites/${token}/join`)).body.code).toBe('too_many_members');
+  });
+
+  test('a full list does not count as guessing its token', async () => {
+    const { friend, listId, token } = await arrangeInvite();
+    await fillWithMembers(listId);
+    for (let count = 0; count < MAX_GUESSES_PER_USER; count++) {
+      await friend.post(`/invites/${token}/join`);
+    }
+    expect((await friend.get(`/invites/${token}`)).status).toBe(200);
   });
 
   test('lets a free user with two lists add a place', async () => {
