@@ -2,8 +2,6 @@ import { on, once } from 'node:events';
 import { LIVE_UPDATES_PATH, type Poke } from '@restaurant-list/core/live-updates';
 import { WebSocket } from 'ws';
 
-export type TestSocket = Awaited<ReturnType<typeof openTestSocket>>;
-
 /** Opens the live updates socket. Rejects with the HTTP status when the upgrade is refused. */
 export async function openTestSocket(serverUrl: string, headers: Record<string, string>) {
   const socket = new WebSocket(serverUrl + LIVE_UPDATES_PATH, { headers });

@@ -52,7 +52,7 @@ export function planImport(
   return plan;
 }
 
-export function getUnselectedReason({ row, match, hasTimedOut }: Candidate): SkipReason {
+function getUnselectedReason({ row, match, hasTimedOut }: Candidate): SkipReason {
   if (row?.skipReason) return row.skipReason;
   if (match) return 'notSelected';
   return hasTimedOut ? 'timedOut' : 'notFound';

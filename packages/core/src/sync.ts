@@ -53,7 +53,6 @@ const scopeChangesSchema = z.object({
   /** Deletions apply first, so a key that was deleted and saved again stays. */
   deletedProviderPlaceIds: z.array(z.string()),
 });
-export type ScopeChanges = z.infer<typeof scopeChangesSchema>;
 
 const userChangesSchema = scopeChangesSchema.extend({
   places: z.array(placeSchema),

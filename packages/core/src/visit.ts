@@ -3,8 +3,8 @@ import { providerPlaceIdSchema } from './place';
 import { textSchema } from './text';
 import { getCalendarDate } from './time';
 
-export const MAX_COMMENT_LENGTH = 500;
-export const MIN_VISIT_DATE = '1900-01-01';
+const MAX_COMMENT_LENGTH = 500;
+const MIN_VISIT_DATE = '1900-01-01';
 
 export const visitSchema = z.object({
   id: z.uuid(),

@@ -43,8 +43,9 @@ function getBearerToken(request: FastifyRequest): string | undefined {
 /** Browsers attach cookies by themselves, so a write that relies on one must prove its origin. */
 function hasTrustedOrigin(request: FastifyRequest, publicUrl: string): boolean {
   const { origin } = request.headers;
-  if (origin !== undefined)
+  if (origin !== undefined) {
     return origin === publicUrl || origin === `${request.protocol}://${request.host}`;
+  }
 
   const isRead = request.method === 'GET' || request.method === 'HEAD';
   return isRead || getBearerToken(request) !== undefined || getSessionCookie(request) === undefined;

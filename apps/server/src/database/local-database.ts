@@ -62,8 +62,9 @@ async function isExistingDatabase(databaseUrl: string): Promise<boolean> {
     await database.destroy();
     return true;
   } catch (error) {
-    if (error instanceof SetupError && hasErrorCode(error.cause, INVALID_CATALOG_NAME))
+    if (error instanceof SetupError && hasErrorCode(error.cause, INVALID_CATALOG_NAME)) {
       return false;
+    }
     throw error;
   }
 }

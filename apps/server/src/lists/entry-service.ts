@@ -8,12 +8,12 @@ import { findPlaces, PlaceNotFoundError } from '../places/place-queries';
 import type { ScopeTransaction } from '../sync/scope-transaction';
 import { deleteEntries, findEntries, writeEntries } from './entry-queries';
 
-/** Adds those of `places` that the list lacks, as one batch, and returns their count. */
+/** Adds those of `places` that the list lacks, as one batch. */
 export async function addEntries(
   transaction: ScopeTransaction,
   listId: string,
   places: PlaceRef[],
-): Promise<number> {
+): Promise<void> {
   const { database, userId, now } = transaction;
   await requireListRole(transaction, listId, EDITOR_ROLES);
 
@@ -24,7 +24,6 @@ export async function addEntries(
   const batch = { listId, addedBy: userId, addedAt: now, batchId: randomUUID() };
   const entries = [...newPlacesById.values()].map((place) => ({ ...toPlaceRef(place), ...batch }));
   await writeEntries(transaction, entries);
-  return entries.length;
 }
 
 /** Skips places that another device deleted, and refuses only when none is left. */

@@ -53,6 +53,7 @@ export async function moveVisits(
 }
 
 function rejectFutureDate(date: string, now: Date, timeZone: string): void {
-  if (isFutureDate(date, now, timeZone))
+  if (isFutureDate(date, now, timeZone)) {
     throw new ApiError(400, 'future_date', FUTURE_DATE_MESSAGE);
+  }
 }

@@ -100,7 +100,8 @@ function parseBoundingBox(text: string): BoundingBox {
   const { data } = boundingBoxSchema.safeParse(
     text.split(',').map((degrees) => parseFloat(degrees)),
   );
-  if (!data)
+  if (!data) {
     throw new SetupError(`--bbox must be WEST,SOUTH,EAST,NORTH in degrees, not "${text}".`);
+  }
   return data;
 }

@@ -13,16 +13,14 @@ export interface LoadReport {
   errors: string[];
 }
 
-export interface LoadOptions {
-  /** Runs after each batch is stored, with the totals so far and the ids of the batch's places. */
-  onBatch?: (report: LoadReport, placeIds: string[]) => void | Promise<void>;
-}
+/** Runs after each batch is stored, with the totals so far and the ids of the batch's places. */
+type BatchListener = (report: LoadReport, placeIds: string[]) => Promise<void>;
 
 /** Adds or updates the places and areas of `source`. Search keeps answering meanwhile. */
 export async function loadSource(
   database: Database,
   source: CatalogSource,
-  { onBatch }: LoadOptions = {},
+  onBatch?: BatchListener,
 ): Promise<LoadReport> {
   const counts = { added: 0, updated: 0, unchanged: 0, joined: 0, areas: 0, invalid: 0 };
   const errors: string[] = [];

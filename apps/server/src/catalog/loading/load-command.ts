@@ -19,21 +19,21 @@ export function runLoad(
     for (const source of sources) {
       printLine(`Loading ${source.name}`);
       let lastProgressMs = performance.now();
-      const report = await loadSource(database, source, {
-        async onBatch(progress, placeIds) {
-          await replacement?.keepPlaces(placeIds);
-          if (performance.now() - lastProgressMs < PROGRESS_INTERVAL_MS) return;
-          lastProgressMs = performance.now();
-          printLine(`  ${formatCounts(progress)} so far`);
-        },
+      const report = await loadSource(database, source, async (progress, placeIds) => {
+        await replacement?.keepPlaces(placeIds);
+        if (performance.now() - lastProgressMs < PROGRESS_INTERVAL_MS) return;
+        lastProgressMs = performance.now();
+        printLine(`  ${formatCounts(progress)} so far`);
       });
       printReport(report, printLine);
-      if (!hasValidRows(report))
+      if (!hasValidRows(report)) {
         throw new SetupError(`${source.name} has no places or areas to load.`);
+      }
     }
 
-    if (replacement)
+    if (replacement) {
       printLine(`Places removed: ${formatCount(await replacement.removeOtherPlaces())}`);
+    }
     await vacuumCatalog(database);
     printLine('Done.');
   });

@@ -42,14 +42,16 @@ function scoreLiteralMatch(
 ): number | undefined {
   if (foldedName === words.join(' ')) return TEXT_SCORES.wholeName;
   if (suffixes[0] === key) return TEXT_SCORES.wholeKey;
-  if (getDistinctiveKey(foldedName) === distinctiveWords.join(''))
+  if (getDistinctiveKey(foldedName) === distinctiveWords.join('')) {
     return TEXT_SCORES.distinctiveWords;
+  }
 
   const suffix = suffixes.find((candidate) => candidate.startsWith(key));
   if (suffix === undefined) return undefined;
   const endsWithWholeWord = suffix === key || suffixes.includes(suffix.slice(key.length));
-  if (suffix === suffixes[0])
+  if (suffix === suffixes[0]) {
     return endsWithWholeWord ? TEXT_SCORES.leadingWords : TEXT_SCORES.prefix;
+  }
   return endsWithWholeWord ? TEXT_SCORES.innerWords : TEXT_SCORES.innerPrefix;
 }
 

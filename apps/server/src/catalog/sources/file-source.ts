@@ -12,15 +12,18 @@ import { readJsonFile } from './text-files';
 
 /** Chooses a reader by the extension of `path`. Nothing is read until the rows are iterated. */
 export function openFileSource(path: string, boundingBox?: BoundingBox): CatalogSource {
-  if (!statSync(path, { throwIfNoEntry: false })?.isFile())
+  if (!statSync(path, { throwIfNoEntry: false })?.isFile()) {
     throw new SetupError(`${path} is not a file.`);
+  }
 
   const name = basename(path);
   if (/\.(geo)?parquet$/i.test(name)) return { name, rows: readParquetRows(path, boundingBox) };
-  if (boundingBox)
+  if (boundingBox) {
     throw new SetupError(`--bbox filters only Parquet files, and ${name} is not one.`);
-  if (/\.(ndjson|jsonl|geojsonseq)(\.gz)?$/i.test(name))
+  }
+  if (/\.(ndjson|jsonl|geojsonseq)(\.gz)?$/i.test(name)) {
     return { name, rows: readNdjsonRows(path) };
+  }
   if (/\.(geo)?json(\.gz)?$/i.test(name)) return { name, rows: readJsonRows(path) };
   throw new SetupError(
     `${name} has an unsupported extension. Expected .ndjson, .ndjson.gz, .geojson, .json or .parquet.`,
@@ -42,8 +45,9 @@ function convertJsonDocument(document: unknown): Iterable<SourceRow> {
   if (Array.isArray(document)) return toPlaceRows(document);
 
   const features = featureCollectionSchema.safeParse(document).data?.features;
-  if (features)
+  if (features) {
     return features.flatMap((feature, index) => convertFeature(feature, `feature ${index + 1}`));
+  }
 
   const overpassResponse = overpassResponseSchema.safeParse(document).data;
   if (overpassResponse) return convertOverpassResponse(overpassResponse);

@@ -56,8 +56,9 @@ export function convertOvertureRow(input: unknown, label: string): SourceRow[] {
   const { data: classification, error } = classificationSchema.safeParse(input);
   if (error) return [createInvalidRow(label, error)];
 
-  if (NEIGHBOURHOOD_SUBTYPES.includes(classification.subtype ?? ''))
+  if (NEIGHBOURHOOD_SUBTYPES.includes(classification.subtype ?? '')) {
     return [convertDivision(input, label)];
+  }
   const foodCategory = getFoodCategory(classification);
   if (!foodCategory || classification.operating_status === 'permanently_closed') return [];
   return [convertPlace(input, foodCategory, label)];
@@ -65,8 +66,9 @@ export function convertOvertureRow(input: unknown, label: string): SourceRow[] {
 
 function getFoodCategory(row: z.infer<typeof classificationSchema>): string | undefined {
   const hierarchy = row.taxonomy?.hierarchy ?? [];
-  if (hierarchy.length > 0)
+  if (hierarchy.length > 0) {
     return hierarchy[0] === 'food_and_drink' ? hierarchy.join(' > ') : undefined;
+  }
 
   const category = row.categories?.primary ?? row.basic_category ?? '';
   return LEGACY_FOOD_CATEGORY_PATTERN.test(category) ? category : undefined;

@@ -62,8 +62,9 @@ async function matchInArea(
         (isSameName(variant, place.name) && !hidesTypeConflict(name, variant, place.name)) ||
         getNameVariants(gazetteer, place.name, place).some((other) => isSameName(name, other)),
     );
-    if (branches.length > 0)
+    if (branches.length > 0) {
       return toRowMatch(branches, area && identifyBranch(branches, address, area));
+    }
     if (similarPlaces.length === 0) {
       similarPlaces = places.filter((place) => hasSameStart(name, place.name));
     }
