@@ -10,6 +10,8 @@ export default defineConfig({
     isolate: false,
     restoreMocks: true,
     unstubEnvs: true,
+    // Throwaway databases need no disk flush at each commit.
+    env: { PGOPTIONS: '-c synchronous_commit=off' },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

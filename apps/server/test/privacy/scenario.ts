@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import type { Edit } from '@restaurant-list/core/edit';
+import type { PlaceSave } from '@restaurant-list/core/place-merge';
+import { savePlaces } from '../../src/places/place-service';
+import { runScopeTransaction, type ScopeTransaction } from '../../src/sync/scope-transaction';
+import { addVisits } from '../../src/visits/visit-service';
 import { buildPlaceDetails, buildVisit } from '../builders';
 import { seedImportJob } from '../import-fixtures';
 import { seedUser } from '../seed-user';
 import { addFollower, addMember, createLinkToken } from '../share-list';
-import { seedList, submitEdits } from '../submit-edits';
+import { seedList } from '../submit-edits';
 import type { TestServer, TestUser } from '../test-server';
 
 /** From the least access to the most, so that the owner's deletions come last. */
@@ -59,28 +62,25 @@ export async function createScenario(server: TestServer) {
   return { server, actors, listId, privateListId, importId, tokens, revokedInviteToken };
 }
 
-async function createActor({ url, database, anonymous }: TestServer, role: Role): Promise<Actor> {
+async function createActor(server: TestServer, role: Role): Promise<Actor> {
   const email = `${buildMarker(role, 'email')}+${randomUUID()}@example.com`;
-  if (role === 'signedOut') return { role, email, id: randomUUID(), token: '', ...anonymous };
+  if (role === 'signedOut') {
+    return { role, email, id: randomUUID(), token: '', ...server.anonymous };
+  }
 
-  const actor = { role, ...(await seedUser(database, url, email)) };
-  await submitEdits(actor, ...buildPrivateEdits(role));
-  return actor;
+  const user = await seedUser(server.database, server.url, email);
+  await runScopeTransaction(server, user.id, (transaction) => savePrivateData(transaction, role));
+  return { role, ...user };
 }
 
-function buildPrivateEdits(role: Role): Edit[] {
-  return [
-    ...[LISTED_PLACE, UNLISTED_PLACE].map((details): Edit => ({
-      type: 'place.save',
-      source: 'manual',
-      details: { ...details, address: buildMarker(role, 'address') },
-      note: buildMarker(role, 'note'),
-      tips: [{ text: buildMarker(role, 'tip'), url: null }],
-    })),
-    {
-      type: 'visit.log',
-      visit: { ...VISIT, comment: buildMarker(role, 'comment') },
-      timeZone: 'UTC',
-    },
-  ];
+async function savePrivateData(transaction: ScopeTransaction, role: Role) {
+  const saves = [LISTED_PLACE, UNLISTED_PLACE].map((details): PlaceSave => ({
+    source: 'manual',
+    createdAt: transaction.now.toISOString(),
+    details: { ...details, address: buildMarker(role, 'address') },
+    note: buildMarker(role, 'note'),
+    tips: [{ text: buildMarker(role, 'tip'), url: null }],
+  }));
+  await savePlaces(transaction, saves);
+  await addVisits(transaction, [{ ...VISIT, comment: buildMarker(role, 'comment') }]);
 }
