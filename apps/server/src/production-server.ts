@@ -12,6 +12,7 @@ import { connectDatabase, REQUEST_TIMEOUTS } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { loadEnvironment } from './environment';
 import { startListening } from './http/listener';
+import { shutDownServer } from './http/shutdown';
 import { serveWebApp } from './http/web-app';
 import { createLogger } from './logger';
 import { createServer } from './server';
@@ -53,7 +54,7 @@ export async function startProductionServer({
   closeWithGrace({ logger, delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
     if (err) logger.fatal({ err }, 'Shutting down after an uncaught error');
     else logger.info({ signal }, 'Shutting down');
-    await Promise.all([server.close(), credentialCleanup.stop()]);
+    await Promise.all([shutDownServer(server), credentialCleanup.stop()]);
     await connection.database.destroy();
   });
 
