@@ -1,10 +1,11 @@
 import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Tesseract from 'tesseract.js';
 
-const WORKER_COUNT = 2;
+/** Leaves one core for requests, which a burst of screenshots would otherwise delay. */
+const WORKER_COUNT = availableParallelism() > 2 ? 2 : 1;
 const LANGUAGES = ['eng', 'jpn'];
 /** The models that tesseract.js would otherwise download. */
 const MODEL_VERSION = '4.0.0_best_int';
