@@ -70,7 +70,7 @@ function selectActiveSessions(database: Database, now: Date) {
   return database
     .selectFrom('sessions')
     .select(['id', 'userId', 'lastUsedAt'])
-    .where(({ not }) => not(isExpired(now)));
+    .where((eb) => eb.not(isExpired(now)));
 }
 
 function isExpired(now: Date): Expression<SqlBool> {

@@ -9,7 +9,7 @@ test('a shutdown finishes a request in progress and does not wait for its keep-a
     await vi.waitUntil(() => !api.server.listening, { timeout: 10_000 });
     return 'finished';
   });
-  const url = await api.listen({ host: '127.0.0.1' });
+  const url = await api.listen({ host: '127.0.0.1', port: 0 });
   const body = fetch(url).then((response) => response.text());
   await once(api.server, 'request');
 
