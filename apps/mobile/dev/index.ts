@@ -2,6 +2,7 @@ import { start } from '../src/start';
 import { appleCredentialSchema } from '@restaurant-list/core/apple-sign-in';
 import { createApiClient } from '../src/data/api-client';
 import { getApiUrl } from '../src/data/api-url';
+import { createPlaceSearch } from '../src/data/place-search';
 import { createFakeSubscriptions } from './fake-subscriptions';
 
 const apiUrl = getApiUrl();
@@ -15,6 +16,7 @@ const devApi = createApiClient({
 start({
   apiUrl,
   legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
+  createPlaceSearch,
   subscriptions: createFakeSubscriptions(devApi),
   requestAppleCredential: () =>
     devApi.requestJson({

@@ -5,6 +5,7 @@ import { AppProvider } from '../src/data/app-provider';
 import type { Services } from '../src/data/services';
 import { storedSessionUser } from '../src/data/session';
 import { requestAppleCredential } from '../src/features/auth/apple-credential';
+import { createJsonPlaceSearch } from './json-place-search';
 
 interface RenderAppOptions {
   path?: string;
@@ -53,6 +54,7 @@ export async function renderApp({
   const allServices: Services = {
     apiUrl: 'http://localhost',
     legalUrls: {},
+    createPlaceSearch: createJsonPlaceSearch,
     subscriptions: null,
     requestAppleCredential,
     ...services,

@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import { toPlaceRef } from '@restaurant-list/core/place';
 import { screen } from 'expo-router/testing-library';
 import { buildPlace, buildVisit } from '../../server/test/builders';
+import { buildCandidate, buildImportJob, buildList } from './builders';
 import { buildUser, renderApp } from './render-app';
 import { createSyncHandler } from './sync-handler';
 
@@ -10,21 +11,7 @@ const user = buildUser();
 const place = buildPlace({ name: 'Forno Luna' });
 const unlistedPlace = buildPlace({ name: 'Osteria Stella' });
 const placeQuery = `id=${place.providerPlaceId}`;
-const list = {
-  id: randomUUID(),
-  name: 'Date night',
-  emoji: '🍷',
-  role: 'owner',
-  isCollaborative: true,
-  ownerId: user.id,
-  ownerName: 'Ada',
-  members: [],
-  followerCount: 0,
-  shareToken: null,
-  inviteToken: null,
-  createdAt: user.createdAt,
-  updatedAt: user.createdAt,
-};
+const list = buildList({ name: 'Date night', isCollaborative: true, ownerId: user.id });
 const entry = {
   listId: list.id,
   placeRef: toPlaceRef(place),
@@ -47,31 +34,7 @@ const activityItem = {
   places: [entry.placeRef],
   isUnread: false,
 };
-const importJob = {
-  id: randomUUID(),
-  userId: user.id,
-  kind: 'social',
-  input: place.name,
-  status: 'review',
-  candidates: [
-    {
-      rawName: place.name,
-      cityHint: null,
-      match: place,
-      selected: true,
-      alternatives: [],
-      excerpt: '',
-      hasTimedOut: false,
-    },
-  ],
-  error: null,
-  errorCode: null,
-  sourceUrl: null,
-  devicePageUrl: null,
-  mapSource: null,
-  summary: null,
-  createdAt: user.createdAt,
-};
+const importJob = buildImportJob({ candidates: [buildCandidate({ match: place })] });
 
 const apiHandlers = {
   'POST /sync': createSyncHandler({

@@ -1,7 +1,7 @@
 import { getDistanceMeters } from './geo';
 import { placeDetailsSchema, type Place, type PlaceDetails } from './place';
 import {
-  isSameRestaurant,
+  findSameRestaurant,
   MAX_DUPLICATE_DISTANCE_METERS,
   type NamedPosition,
 } from './same-restaurant';
@@ -21,8 +21,5 @@ export function resolveCorrection(
   details: PlaceDetails,
   otherPlaces: readonly Place[],
 ): PlaceDetails {
-  const duplicate =
-    otherPlaces.find((place) => place.providerPlaceId === details.providerPlaceId) ??
-    otherPlaces.find((place) => isSameRestaurant(place, details));
-  return placeDetailsSchema.parse(duplicate ?? details);
+  return placeDetailsSchema.parse(findSameRestaurant(otherPlaces, details) ?? details);
 }

@@ -1,5 +1,6 @@
 import { getDistanceMeters, type Coordinates } from './geo';
 import { getDistinctiveWords, splitNameWords } from './names';
+import type { PlaceRef } from './place';
 
 /** Sources disagree by up to this distance, because some give only the centre of a postcode. */
 export const MAX_DUPLICATE_DISTANCE_METERS = 150;
@@ -23,6 +24,17 @@ export function isSameRestaurant(
   if (firstWords.length === 0) return first.name.trim() === second.name.trim();
   if (firstWords.join('') === secondWords.join('')) return true;
   return distanceMeters <= maxDistanceMeters / 2 && differsByGenericWords(firstWords, secondWords);
+}
+
+/** Returns the one of `places` with the id of `target`, or else with the same name nearby. */
+export function findSameRestaurant<Place extends PlaceRef>(
+  places: readonly Place[],
+  target: PlaceRef,
+): Place | undefined {
+  return (
+    places.find((place) => place.providerPlaceId === target.providerPlaceId) ??
+    places.find((place) => isSameRestaurant(place, target))
+  );
 }
 
 /** True for "Roma" and "Pizzeria Roma", but not for "Café Roma" and "Pizzeria Roma". */

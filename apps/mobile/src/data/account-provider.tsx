@@ -2,8 +2,7 @@ import type { User } from '@restaurant-list/core/user';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { createAccountSync, type AccountSync } from './account-sync';
-import { useApi, useSession } from './app-provider';
-import { eraseAccountStorage } from './storage';
+import { useApi } from './app-provider';
 import type { SyncState } from './sync/sync-engine';
 
 const AccountContext = createContext<AccountSync | null>(null);
@@ -26,14 +25,4 @@ export function useSyncEngine(): AccountSync {
 /** `select` must return a part of the state or a primitive, never a new object. */
 export function useSyncState<Selection>(select: (state: SyncState) => Selection): Selection {
   return useStore(useSyncEngine().store, select);
-}
-
-/** Returns a function that ends the session and removes the account's data from the device. */
-export function useEraseAccount(): () => Promise<void> {
-  const userId = useSyncState((state) => state.collection.user.id);
-  const { endSession } = useSession();
-  return function eraseAccount() {
-    eraseAccountStorage(userId);
-    return endSession();
-  };
 }

@@ -1,11 +1,11 @@
 import { syncResponseSchema, type SyncRequest } from '@restaurant-list/core/sync';
 import type { User } from '@restaurant-list/core/user';
-import { focusManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { showErrorToast } from '../ui/toast';
 import type { ApiClient } from './api-client';
 import { cacheStore } from './cache-store';
 import { subscribeToConnectivity } from './connectivity';
+import { subscribeToForeground } from './foreground';
 import { storedSessionUser } from './session';
 import { getAccountStoreId, openStore } from './storage';
 import { createSyncEngine, type SyncEngine } from './sync/sync-engine';
@@ -79,7 +79,7 @@ export function createAccountSync(user: User, api: ApiClient): AccountSync {
       const stopFunctions = [
         scheduler.start(),
         subscribeToConnectivity((isOnline) => isOnline && requestSync()),
-        focusManager.subscribe((isFocused) => isFocused && requestSync()),
+        subscribeToForeground((isInForeground) => isInForeground && requestSync()),
         subscribeToOtherTabs(accountStoreId, engine.reloadOutbox),
       ];
       return () => stopFunctions.forEach((stop) => stop());

@@ -6,7 +6,12 @@ const DEFAULT_TIMEOUT_MS = 30_000;
 /** The server gave no answer: the device is offline, the request timed out or a gateway failed. */
 export class NetworkError extends Error {}
 
-interface ApiRequest {
+/** Whether the server rejected the request, so that repeating it would not help. */
+export function isRefusal(error: Error): boolean {
+  return error instanceof ApiError && error.statusCode < 500 && error.code !== 'rate_limited';
+}
+
+export interface ApiRequest {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   query?: Record<string, string | number | undefined>;
@@ -33,11 +38,13 @@ export function createApiClient({
   onSessionExpired,
 }: ApiClientOptions): ApiClient {
   async function requestText(request: ApiRequest): Promise<string> {
-    const { status, text } = await sendRequest(apiUrl, request, await loadToken());
+    const token = await loadToken();
+    const { status, text } = await sendRequest(apiUrl, request, token);
     if (status < 400) return text;
 
     const { code, message } = parseErrorBody(status, text);
-    if (code === 'unauthenticated') onSessionExpired();
+    // A late response to an earlier session's request must not end the current session.
+    if (code === 'unauthenticated' && token === (await loadToken())) onSessionExpired();
     throw new ApiError(status, code, message);
   }
 
@@ -61,21 +68,16 @@ async function sendRequest(
   if (isJson) headers.set('content-type', 'application/json');
   if (token) headers.set('authorization', `Bearer ${token}`);
 
-  // React Native has no AbortSignal.timeout.
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(url.href, {
       method,
       headers,
       body: isJson ? JSON.stringify(body) : body,
-      signal: controller.signal,
+      signal: AbortSignal.timeout(timeoutMs),
     });
     return { status: response.status, text: await response.text() };
   } catch (cause) {
     throw new NetworkError(`${method} request received no response`, { cause });
-  } finally {
-    clearTimeout(timer);
   }
 }
 

@@ -1,3 +1,4 @@
+import type { PlaceSearch } from '@restaurant-list/core/place-search';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
@@ -10,6 +11,7 @@ import { loadToken } from './token-store';
 interface AppContextValue {
   services: Services;
   api: ApiClient;
+  placeSearch: PlaceSearch;
   sessionStore: StoreApi<Session>;
   queryClient: QueryClient;
 }
@@ -39,7 +41,7 @@ function createContextValue(services: Services): AppContextValue {
   });
   // The next account must not see this one's responses.
   sessionStore.subscribe(() => queryClient.removeQueries());
-  return { services, api, sessionStore, queryClient };
+  return { services, api, placeSearch: services.createPlaceSearch(api), sessionStore, queryClient };
 }
 
 function useAppContext(): AppContextValue {
@@ -54,6 +56,10 @@ export function useServices(): Services {
 
 export function useApi(): ApiClient {
   return useAppContext().api;
+}
+
+export function usePlaceSearch(): PlaceSearch {
+  return useAppContext().placeSearch;
 }
 
 export function useSession(): Session {

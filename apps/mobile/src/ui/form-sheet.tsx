@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './button';
@@ -17,13 +16,13 @@ export interface Confirmation {
 interface FormSheetProps {
   title: string;
   hasUnsavedText?: boolean;
-  /** Replaces the form. A Dialog would be a nested Modal, and iOS cannot dismiss both at once. */
+  /** Replaces the form until it is answered. */
   confirmation?: Confirmation;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** A sheet that asks before it discards typed text, and hides while another screen is on top. */
+/** A sheet that asks before it discards typed text. */
 export function FormSheet({
   title,
   hasUnsavedText,
@@ -31,10 +30,7 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps) {
-  const isFocused = useIsFocused();
   const [discardConfirmation, setDiscardConfirmation] = useState<Confirmation>();
-  // An open Modal would cover a pushed route such as the Paywall.
-  if (!isFocused) return null;
 
   const confirmDiscard = () =>
     setDiscardConfirmation({

@@ -1,5 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { Animated, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { NestableModal } from './nestable-modal';
 import { createStylesHook } from './theme';
 
 interface OverlayProps {
@@ -14,8 +16,12 @@ interface OverlayProps {
 /** A modal layer over a scrim. A tap on the scrim, Escape or Android's back button closes it. */
 export function Overlay({ label, justifyContent, scrimOpacity, onClose, children }: OverlayProps) {
   const styles = useStyles();
+  const isFocused = useIsFocused();
+  // An open Modal would cover a pushed route, such as the Paywall or an incoming share.
+  if (!isFocused) return null;
+
   return (
-    <Modal
+    <NestableModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -35,7 +41,7 @@ export function Overlay({ label, justifyContent, scrimOpacity, onClose, children
       >
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </NestableModal>
   );
 }
 

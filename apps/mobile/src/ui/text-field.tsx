@@ -22,6 +22,8 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
         aria-label={label}
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.tint}
+        // iOS moves a multiline field above the keyboard only when the field itself does not scroll.
+        scrollEnabled={!inputProps.multiline}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,

@@ -1,4 +1,5 @@
 import { toast } from 'burnt';
+import { Platform } from 'react-native';
 
 export function showSuccessToast(title: string): void {
   toast({ title, preset: 'done', haptic: 'success', duration: 2 });
@@ -6,5 +7,8 @@ export function showSuccessToast(title: string): void {
 
 /** A native toast shows one short line of `title`, so put the reason in `message`. */
 export function showErrorToast(title: string, message?: string): void {
-  toast({ title, message, preset: 'error', haptic: 'error' });
+  // Android's toast drops `message`.
+  const text =
+    Platform.OS === 'android' && message ? { title: `${title}. ${message}` } : { title, message };
+  toast({ ...text, preset: 'error', haptic: 'error' });
 }

@@ -2,13 +2,13 @@ import { accountDeletionSchema } from '@restaurant-list/core/account-deletion';
 import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useEraseAccount } from '../../data/account-provider';
 import { useApi } from '../../data/app-provider';
 import { getErrorMessage } from '../../data/error-message';
 import { ActionRow } from '../../ui/action-row';
 import { Dialog } from '../../ui/dialog';
 import { showErrorToast } from '../../ui/toast';
 import { setDeletionNotice } from './deletion-notice';
+import { useEraseAccount } from './use-erase-account';
 
 const CONFIRMATION_MESSAGE = [
   "Your places, notes, visits and lists are deleted for good. Places you added to other people's lists stay, without your name.",

@@ -1,5 +1,5 @@
 import type { PlaceDetails } from '@restaurant-list/core/place';
-import { isSameRestaurant } from '@restaurant-list/core/same-restaurant';
+import { findSameRestaurant } from '@restaurant-list/core/same-restaurant';
 import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
@@ -23,9 +23,7 @@ export function AddPlaceScreen({ listId, initialQuery }: AddPlaceScreenProps) {
   const [newPlace, setNewPlace] = useState<PlaceDetails>();
 
   function savePlace(details: PlaceDetails) {
-    const existingPlace =
-      savedPlaces.find((place) => place.providerPlaceId === details.providerPlaceId) ??
-      savedPlaces.find((place) => isSameRestaurant(place, details));
+    const existingPlace = findSameRestaurant(savedPlaces, details);
     if (existingPlace) {
       openExistingPlace(existingPlace.providerPlaceId);
     } else {

@@ -1,6 +1,6 @@
-import { MAX_NOTE_LENGTH, type PlaceDetails } from '@restaurant-list/core/place';
-import { useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import type { Edit } from '@restaurant-list/core/edit';
+import { MAX_NOTE_LENGTH, type Place, type PlaceDetails } from '@restaurant-list/core/place';
+import { useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useSyncEngine } from '../../data/account-provider';
 import { Button } from '../../ui/button';
@@ -12,7 +12,12 @@ import { ScrollContent } from '../../ui/scroll-content';
 import { Section } from '../../ui/section';
 import { ListPicker } from '../lists/list-picker';
 import { navigateBack } from '../navigation/back-button';
+import { useLeaveEffect } from '../navigation/use-leave-effect';
 import { CuisinePicker } from '../places/cuisine-picker';
+
+interface FormValues extends Pick<Place, 'note' | 'cuisine'> {
+  listId: string | null;
+}
 
 interface NewPlaceScreenProps {
   place: PlaceDetails;
@@ -21,23 +26,17 @@ interface NewPlaceScreenProps {
 
 /** Asks for a note, a list and a cuisine for a place that was just saved. */
 export function NewPlaceScreen({ place, initialListId }: NewPlaceScreenProps) {
-  const navigation = useNavigation();
   const { submitEdit } = useSyncEngine();
-  const { control, getValues } = useForm({
+  const { control, getValues } = useForm<FormValues>({
     defaultValues: { note: '', listId: initialListId, cuisine: place.cuisine },
   });
+  const savedValuesRef = useRef<FormValues>({ note: '', listId: null, cuisine: place.cuisine });
 
-  const saveChanges = useEffectEvent(() => {
-    const { providerPlaceId } = place;
-    const { note, listId, cuisine } = getValues();
-    if (note !== '') submitEdit({ type: 'place.setNote', providerPlaceId, note, previousNote: '' });
-    if (cuisine !== place.cuisine)
-      submitEdit({ type: 'place.setCuisine', providerPlaceId, cuisine });
-    if (listId)
-      submitEdit({ type: 'list.addEntries', listId, providerPlaceIds: [providerPlaceId] });
+  useLeaveEffect(() => {
+    const values = getValues();
+    getEdits(place.providerPlaceId, savedValuesRef.current, values).forEach(submitEdit);
+    savedValuesRef.current = values;
   });
-  // Done, Back and the back gesture all keep what was entered.
-  useEffect(() => navigation.addListener('beforeRemove', () => saveChanges()), [navigation]);
 
   return (
     <Screen title="Saved" footer={<Button label="Done" onPress={navigateBack} />}>
@@ -70,4 +69,24 @@ export function NewPlaceScreen({ place, initialListId }: NewPlaceScreenProps) {
       </ScrollContent>
     </Screen>
   );
+}
+
+function getEdits(
+  providerPlaceId: string,
+  saved: FormValues,
+  { note, cuisine, listId }: FormValues,
+): Edit[] {
+  const providerPlaceIds = [providerPlaceId];
+  const edits: Edit[] = [];
+  if (note !== saved.note) {
+    edits.push({ type: 'place.setNote', providerPlaceId, note, previousNote: saved.note });
+  }
+  if (cuisine !== saved.cuisine) edits.push({ type: 'place.setCuisine', providerPlaceId, cuisine });
+  if (saved.listId && saved.listId !== listId) {
+    edits.push({ type: 'list.removeEntries', listId: saved.listId, providerPlaceIds });
+  }
+  if (listId && listId !== saved.listId) {
+    edits.push({ type: 'list.addEntries', listId, providerPlaceIds });
+  }
+  return edits;
 }

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { useApi } from '../../data/app-provider';
+import { useApi, usePlaceSearch } from '../../data/app-provider';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-text-field';
 import { Text } from '../../ui/text';
@@ -26,13 +26,16 @@ interface PinFormProps {
 
 export function PinForm({ initialName, initialCoordinates, onSubmit, onCancel }: PinFormProps) {
   const api = useApi();
+  const placeSearch = usePlaceSearch();
   const [position, setPosition] = useState(initialCoordinates);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: initialName },
   });
   const submitForm = handleSubmit(async ({ name }) => {
-    if (position) onSubmit(await resolvePin(api, name, position), { name, ...position });
+    if (!position) return;
+    const pin = { name, ...position };
+    onSubmit(await resolvePin({ api, placeSearch }, pin), pin);
   });
 
   return (

@@ -1,20 +1,18 @@
-import type { Coordinates } from '@restaurant-list/core/geo';
 import type { PlaceDetails } from '@restaurant-list/core/place';
-import { toPlaceDetails } from '@restaurant-list/core/place-search';
+import { toPlaceDetails, type PlaceSearch } from '@restaurant-list/core/place-search';
 import { inferCuisine } from '@restaurant-list/core/place-type';
-import { isSameRestaurant } from '@restaurant-list/core/same-restaurant';
+import { isSameRestaurant, type NamedPosition } from '@restaurant-list/core/same-restaurant';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import type { ApiClient } from '../../data/api-client';
-import { createPlaceSearch, SEARCH_TIMEOUT_MS } from './place-search';
+import { SEARCH_TIMEOUT_MS } from '../../data/place-search';
 
 const neighbourhoodSchema = z.object({ neighbourhood: z.string() });
 
 /** Returns the dataset's record for a pinned restaurant, or else a place with an id of its own. */
 export async function resolvePin(
-  api: ApiClient,
-  name: string,
-  { lat, lng }: Coordinates,
+  { api, placeSearch }: { api: ApiClient; placeSearch: PlaceSearch },
+  { name, lat, lng }: NamedPosition,
 ): Promise<PlaceDetails> {
   const pin = {
     providerPlaceId: `pin:${randomUUID()}`,
@@ -30,7 +28,7 @@ export async function resolvePin(
   };
   try {
     const [{ results }, { neighbourhood }] = await Promise.all([
-      createPlaceSearch(api).search(name, pin),
+      placeSearch.search(name, pin),
       api.requestJson({
         path: '/places/neighbourhood',
         query: { lat, lng },

@@ -17,7 +17,7 @@ import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { DistanceLabel } from '../location/distance-label';
 import { useLocation } from '../location/use-location';
-import { usePlaceSearch } from './use-place-search';
+import { useSearchResults } from './use-search-results';
 
 interface SearchResultsProps {
   query: string;
@@ -29,7 +29,7 @@ export function SearchResults({ query, locationBias, onPick }: SearchResultsProp
   const isOnline = useIsOnline();
   const { location } = useLocation();
   const savedPlaces = usePlacesById();
-  const { data, error, refetch } = usePlaceSearch(query, locationBias);
+  const { data, error, refetch } = useSearchResults(query, locationBias);
 
   if (!isOnline) return <Banner glyph={CloudOff} message={OFFLINE_MESSAGE} />;
   if (query.trim() === '') return null;

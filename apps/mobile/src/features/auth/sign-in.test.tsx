@@ -3,6 +3,7 @@ import { signInAsync } from 'expo-apple-authentication';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import { buildUser, renderApp } from '../../../test/render-app';
+import { SIGN_IN_HANDLERS, signInByEmail } from '../../../test/sign-in';
 import { requestAppleCredential } from './apple-credential';
 
 jest.mock('expo-secure-store');
@@ -21,17 +22,9 @@ jest.mock('expo-crypto', () => {
 });
 
 test('a phone keeps the session token in secure storage', async () => {
-  await renderApp({
-    user: null,
-    apiHandlers: {
-      'POST /auth/otp/request': () => undefined,
-      'POST /auth/otp': () => ({ token: 'new-token', user: buildUser() }),
-    },
-  });
+  await renderApp({ user: null, apiHandlers: SIGN_IN_HANDLERS });
 
-  fireEvent.changeText(await screen.findByLabelText('Email'), 'ada@example.com');
-  fireEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
-  fireEvent.changeText(await screen.findByLabelText('Code'), '12345678');
+  await signInByEmail();
   await screen.findByText('Profile');
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith(

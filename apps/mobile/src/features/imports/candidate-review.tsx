@@ -1,4 +1,4 @@
-import { replaceMatch, type Candidate } from '@restaurant-list/core/candidate';
+import type { Candidate } from '@restaurant-list/core/candidate';
 import { toDestination, type ImportSummary } from '@restaurant-list/core/import-confirmation';
 import type { ImportJob } from '@restaurant-list/core/import-job';
 import { router } from 'expo-router';
@@ -12,16 +12,16 @@ import { ScrollContent } from '../../ui/scroll-content';
 import { Section } from '../../ui/section';
 import { showErrorToast, showSuccessToast } from '../../ui/toast';
 import { ListPicker } from '../lists/list-picker';
-import { useImportConfirmation } from '../map-import/use-import-confirmation';
 import { CandidateRow } from './candidate-row';
 import { MatchPicker } from './match-picker';
+import { useImportConfirmation } from './use-import-confirmation';
 import { useReviewDraft } from './use-review-draft';
 
-/** From this many candidates, such as an article's, the header can tick or clear them all. */
+/** From this many candidates, such as an article's, the header can select or clear them all. */
 const MIN_BULK_SELECTION_COUNT = 5;
 
 export function CandidateReview({ job }: { job: ImportJob }) {
-  const [candidates, setCandidates] = useReviewDraft(job);
+  const { candidates, selections, toggleCandidate, setAllSelected, setMatch } = useReviewDraft(job);
   const [candidateToChange, setCandidateToChange] = useState<Candidate>();
   const [listId, setListId] = useState<string | null>(null);
   const confirmation = useImportConfirmation(job.id);
@@ -29,23 +29,7 @@ export function CandidateReview({ job }: { job: ImportJob }) {
   // Reaching review has changed the monthly counter in the cached user.
   useEffect(() => requestSync(), [requestSync]);
 
-  const selections = candidates.flatMap(({ selected, match }, index) =>
-    selected && match ? [{ index, place: match }] : [],
-  );
   const hasSelection = selections.length > 0;
-
-  function updateCandidate(previous: Candidate, next: Candidate) {
-    setCandidates(candidates.map((candidate) => (candidate === previous ? next : candidate)));
-  }
-
-  function toggleAll() {
-    setCandidates(
-      candidates.map((candidate) => ({
-        ...candidate,
-        selected: !hasSelection && candidate.match !== null,
-      })),
-    );
-  }
 
   function addPlaces() {
     // Success unmounts this screen, which would cancel a callback passed to `mutate`.
@@ -62,7 +46,7 @@ export function CandidateReview({ job }: { job: ImportJob }) {
           <Button
             label={hasSelection ? 'Untick all' : 'Tick all'}
             variant="plain"
-            onPress={toggleAll}
+            onPress={() => setAllSelected(!hasSelection)}
           />
         )
       }
@@ -81,9 +65,7 @@ export function CandidateReview({ job }: { job: ImportJob }) {
             <CandidateRow
               key={index}
               candidate={candidate}
-              onToggle={() =>
-                updateCandidate(candidate, { ...candidate, selected: !candidate.selected })
-              }
+              onToggle={() => toggleCandidate(candidate)}
               onChangeMatch={() => setCandidateToChange(candidate)}
             />
           ))}
@@ -93,9 +75,9 @@ export function CandidateReview({ job }: { job: ImportJob }) {
       {candidateToChange && (
         <MatchPicker
           candidate={candidateToChange}
-          near={selections[0]?.place}
+          near={candidates.find(({ selected }) => selected)?.match ?? undefined}
           onPick={(place) => {
-            updateCandidate(candidateToChange, replaceMatch(candidateToChange, place));
+            setMatch(candidateToChange, place);
             setCandidateToChange(undefined);
           }}
           onClose={() => setCandidateToChange(undefined)}

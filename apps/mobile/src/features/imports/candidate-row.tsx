@@ -1,6 +1,6 @@
 import type { Candidate } from '@restaurant-list/core/candidate';
 import type { PlaceDetails } from '@restaurant-list/core/place';
-import { isSameRestaurant } from '@restaurant-list/core/same-restaurant';
+import { findSameRestaurant } from '@restaurant-list/core/same-restaurant';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
@@ -87,12 +87,7 @@ function getActionLabel({ match, alternatives }: Candidate): string {
 function useIsSaved(match: PlaceDetails | null): boolean {
   const places = usePlaces();
   return useMemo(
-    () =>
-      match !== null &&
-      places.some(
-        (place) =>
-          place.providerPlaceId === match.providerPlaceId || isSameRestaurant(place, match),
-      ),
+    () => match !== null && findSameRestaurant(places, match) !== undefined,
     [places, match],
   );
 }

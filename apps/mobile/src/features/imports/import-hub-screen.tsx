@@ -68,6 +68,7 @@ export function ImportHubScreen() {
             label="Link or text"
             placeholder="A post, an article, a Google Maps list, or any text that names restaurants"
             multiline
+            scrollEnabled
             autoCorrect={false}
             error={error && !isImportCapError(error) ? getErrorMessage(error) : undefined}
             style={styles.input}

@@ -1,63 +1,66 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
-import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import type { SharePayload } from 'expo-sharing';
 import { z } from 'zod';
+import { storedSessionUser } from '../../data/session';
 import { defineDeviceValue } from '../../data/storage';
 import type { ImportSource } from './import-requests';
+import { copySharedImages, deleteSharedImages, loadSharedImages } from './shared-images';
 
 const pendingShareSchema = z.object({
   requestId: z.uuid(),
+  /** Null for a share that arrived while signed out, which goes to whoever signs in. */
+  userId: z.string().nullable(),
   text: z.string(),
-  imageCount: z.int(),
+  imageMimeTypes: z.array(z.string()),
 });
 export type PendingShare = z.infer<typeof pendingShareSchema>;
 
-// Stored until the server has it, so that a share outlasts sign-in, being offline and a restart.
+// Stored until the server has it, so that a share survives sign-in, being offline and a restart.
 const storedShares = defineDeviceValue('pendingShares', z.array(pendingShareSchema));
 
-export function loadPendingShares(): PendingShare[] {
-  return storedShares.load() ?? [];
-}
+/** Stores what the system share sheet delivered. Returns undefined when there is nothing. */
+export function savePendingShare(payloads: SharePayload[]): PendingShare | undefined {
+  const selectPayloads = (...shareTypes: string[]) =>
+    payloads.filter(({ shareType }) => shareTypes.includes(shareType));
 
-/** Takes over what the system share sheet delivered. Returns undefined when there is nothing. */
-export function receiveShare(): PendingShare | undefined {
-  const payloads = getSharedPayloads();
-  const getValues = (...shareTypes: string[]) =>
-    payloads.filter(({ shareType }) => shareTypes.includes(shareType)).map(({ value }) => value);
-
-  const requestId = randomUUID();
-  const text = [...new Set(getValues('text', 'url'))].join('\n');
+  const text = [...new Set(selectPayloads('text', 'url').map(({ value }) => value))].join('\n');
   // An image beside a link is only the link's thumbnail.
-  const imageUris = getValues('url').length > 0 ? [] : getValues('image');
-  if (!text && imageUris.length === 0) return undefined;
+  const images = selectPayloads('url').length > 0 ? [] : selectPayloads('image');
+  if (!text && images.length === 0) return undefined;
 
-  // The delivered files are readable only until the payloads are cleared.
-  for (const [index, uri] of imageUris.entries()) {
-    const copy = getImageFile(requestId, index);
-    copy.create({ intermediates: true });
-    copy.write(new File(uri).bytesSync());
-  }
-  const share = { requestId, text, imageCount: imageUris.length };
-  storedShares.save([share, ...loadPendingShares()]);
-  clearSharedPayloads();
+  const share = {
+    requestId: randomUUID(),
+    userId: storedSessionUser.load()?.id ?? null,
+    text,
+    imageMimeTypes: images.map(({ mimeType = '' }) => mimeType),
+  };
+  copySharedImages(
+    share.requestId,
+    images.map(({ value }) => value),
+  );
+  storedShares.save([share, ...loadAllShares()]);
   return share;
 }
 
-export function removePendingShare({ requestId, imageCount }: PendingShare): void {
-  storedShares.save(loadPendingShares().filter((share) => share.requestId !== requestId));
-  if (imageCount > 0) getImageDirectory(requestId).delete();
+export function loadPendingShares(userId: string): PendingShare[] {
+  return loadAllShares().filter((share) => share.userId === null || share.userId === userId);
 }
 
-export function toImportSource({ requestId, text, imageCount }: PendingShare): ImportSource {
-  if (imageCount === 0) return { requestId, text };
-  const files = Array.from({ length: imageCount }, (_, index) => getImageFile(requestId, index));
+export function removePendingShare({ requestId }: PendingShare): void {
+  storedShares.save(loadAllShares().filter((share) => share.requestId !== requestId));
+  deleteSharedImages(requestId);
+}
+
+export async function loadImportSource({
+  requestId,
+  text,
+  imageMimeTypes,
+}: PendingShare): Promise<ImportSource> {
+  if (imageMimeTypes.length === 0) return { requestId, text };
+  const files = await loadSharedImages(requestId, imageMimeTypes);
   return { requestId, path: '/imports/screenshot', files };
 }
 
-function getImageDirectory(requestId: string): Directory {
-  return new Directory(Paths.document, 'shares', requestId);
-}
-
-function getImageFile(requestId: string, index: number): File {
-  return new File(getImageDirectory(requestId), `screenshot-${index}`);
+function loadAllShares(): PendingShare[] {
+  return storedShares.load() ?? [];
 }

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApi } from '../../data/app-provider';
+import { useUser } from '../../data/collection-hooks';
 import { getErrorMessage } from '../../data/error-message';
 import { Dialog } from '../../ui/dialog';
 import { formatCount } from '../../ui/format';
@@ -13,14 +14,15 @@ import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { showErrorToast } from '../../ui/toast';
 import { loadPendingShares } from './pending-shares';
-import { IMPORTS_QUERY_KEY } from './use-import-job';
+import { UNFINISHED_IMPORTS_QUERY_KEY } from './query-keys';
 
 /** Lists reviews to resume, and shares that have not reached the server. */
 export function UnfinishedImports() {
   const api = useApi();
+  const user = useUser();
   const [jobIdToDiscard, setJobIdToDiscard] = useState<string>();
   const { data, refetch } = useQuery({
-    queryKey: [IMPORTS_QUERY_KEY, 'unfinished'],
+    queryKey: UNFINISHED_IMPORTS_QUERY_KEY,
     queryFn: () => api.requestJson({ path: '/imports', schema: unfinishedImportsSchema }),
     // Fetches again on each return from a review.
     enabled: useIsFocused(),
@@ -32,7 +34,7 @@ export function UnfinishedImports() {
     onSettled: () => setJobIdToDiscard(undefined),
   });
   const jobs = data?.imports ?? [];
-  const shares = loadPendingShares();
+  const shares = loadPendingShares(user.id);
   if (jobs.length === 0 && shares.length === 0) return null;
 
   return (

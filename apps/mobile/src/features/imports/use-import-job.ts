@@ -1,10 +1,9 @@
-import { ApiError } from '@restaurant-list/core/api-error';
 import { isRunningStatus } from '@restaurant-list/core/import-job';
 import { useQuery } from '@tanstack/react-query';
+import { isRefusal } from '../../data/api-client';
 import { useApi } from '../../data/app-provider';
 import { fetchImportJob } from './import-requests';
-
-export const IMPORTS_QUERY_KEY = 'imports';
+import { getJobQueryKey } from './query-keys';
 
 const POLL_STEP_MS = 150;
 const MAX_POLL_INTERVAL_MS = 750;
@@ -14,7 +13,7 @@ const MAX_RETRY_COUNT = 3;
 export function useImportJob(jobId: string) {
   const api = useApi();
   return useQuery({
-    queryKey: [IMPORTS_QUERY_KEY, jobId],
+    queryKey: getJobQueryKey(jobId),
     queryFn: () => fetchImportJob(api, jobId),
     retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && !isRefusal(error),
     refetchInterval: ({ state: { data, error, dataUpdateCount } }) =>
@@ -23,8 +22,4 @@ export function useImportJob(jobId: string) {
         : false,
     refetchOnWindowFocus: false,
   });
-}
-
-function isRefusal(error: Error): boolean {
-  return error instanceof ApiError && error.statusCode < 500;
 }

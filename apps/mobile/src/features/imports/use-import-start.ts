@@ -11,7 +11,8 @@ export function useImportStart(openReview: ReviewOpener = (path) => router.push(
   const api = useApi();
   const near = useLocationBias();
   return useMutation({
-    mutationFn: (source: ImportSource) => requestImport(api, source, near),
+    mutationFn: async (source: ImportSource | Promise<ImportSource>) =>
+      requestImport(api, await source, near),
     onSuccess: (job) => openReview(`/review/${job.id}`),
     onError(error) {
       if (isImportCapError(error)) router.push('/paywall');

@@ -1,6 +1,7 @@
 import { replaceMatch, type Candidate } from '@restaurant-list/core/candidate';
+import type { Selection } from '@restaurant-list/core/import-confirmation';
 import type { ImportJob } from '@restaurant-list/core/import-job';
-import { placeDetailsSchema } from '@restaurant-list/core/place';
+import { placeDetailsSchema, type PlaceDetails } from '@restaurant-list/core/place';
 import { useState } from 'react';
 import { z } from 'zod';
 import { useUser } from '../../data/collection-hooks';
@@ -20,8 +21,17 @@ const storedDraft = defineAccountValue(
   z.object({ jobId: z.string(), changes: z.array(changeSchema) }),
 );
 
-/** Holds the job's candidates with the user's ticks and corrections, also across a restart. */
-export function useReviewDraft(job: ImportJob): [Candidate[], (candidates: Candidate[]) => void] {
+interface ReviewDraft {
+  candidates: Candidate[];
+  /** The selected candidates, as the confirmation request takes them. */
+  selections: Selection[];
+  toggleCandidate: (candidate: Candidate) => void;
+  setAllSelected: (isSelected: boolean) => void;
+  setMatch: (candidate: Candidate, place: PlaceDetails) => void;
+}
+
+/** The job's candidates with the user's selections and corrections, which survive a restart. */
+export function useReviewDraft(job: ImportJob): ReviewDraft {
   const userId = useUser().id;
   const [candidates, setCandidates] = useState(() => {
     const draft = storedDraft(userId).load();
@@ -35,7 +45,32 @@ export function useReviewDraft(job: ImportJob): [Candidate[], (candidates: Candi
       changes: getChanges(job.candidates, nextCandidates),
     });
   }
-  return [candidates, saveCandidates];
+  function replaceCandidate(previous: Candidate, next: Candidate) {
+    saveCandidates(candidates.map((candidate) => (candidate === previous ? next : candidate)));
+  }
+
+  return {
+    candidates,
+    selections: getSelections(job.candidates, candidates),
+    toggleCandidate: (candidate) =>
+      replaceCandidate(candidate, { ...candidate, selected: !candidate.selected }),
+    setAllSelected: (isSelected) =>
+      saveCandidates(
+        candidates.map((candidate) => ({
+          ...candidate,
+          selected: isSelected && candidate.match !== null,
+        })),
+      ),
+    setMatch: (candidate, place) => replaceCandidate(candidate, replaceMatch(candidate, place)),
+  };
+}
+
+/** Only a corrected match is sent back, which keeps the request for a long list small. */
+function getSelections(originals: Candidate[], candidates: Candidate[]): Selection[] {
+  return candidates.flatMap(({ selected, match }, index) => {
+    if (!selected || !match) return [];
+    return { index, place: match === originals[index]?.match ? undefined : match };
+  });
 }
 
 function getChanges(originals: Candidate[], candidates: Candidate[]): Change[] {

@@ -35,8 +35,7 @@ export function ListChoiceSheet({
             onPress={() => onChoose(list.id)}
           />
         ))}
-        {/* A single choice closes this sheet, and iOS cannot dismiss two Modals at once. */}
-        <NewListRow onCreated={isListChecked ? onChoose : undefined} />
+        <NewListRow onCreated={onChoose} />
       </Section>
     </FormSheet>
   );

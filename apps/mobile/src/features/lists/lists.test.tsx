@@ -1,33 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import type { List, ListEntry } from '@restaurant-list/core/list';
+import type { ListEntry } from '@restaurant-list/core/list';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 import { buildPlace } from '../../../../server/test/builders';
+import { buildList, TIMESTAMP } from '../../../test/builders';
 import { pressButton } from '../../../test/press-button';
 import { buildUser, renderApp } from '../../../test/render-app';
 import { createSyncHandler } from '../../../test/sync-handler';
 
-const TIMESTAMP = '2025-01-15T12:00:00.000Z';
 const listId = randomUUID();
 const friendId = randomUUID();
 
 /** Renders `path` for a user who has `role` in a list with one entry, which a friend added. */
 async function renderList(role: 'owner' | 'member', path = `/list/${listId}`) {
   const user = buildUser();
-  const list: List = {
+  const list = buildList({
     id: listId,
     role,
-    name: 'Rome',
-    emoji: '🍝',
     isCollaborative: true,
     ownerId: role === 'owner' ? user.id : randomUUID(),
-    ownerName: 'Ada',
     members: [{ id: friendId, displayName: 'Grace' }],
-    followerCount: 0,
-    shareToken: null,
-    inviteToken: null,
-    createdAt: TIMESTAMP,
-    updatedAt: TIMESTAMP,
-  };
+  });
   const entry: ListEntry = {
     listId,
     placeRef: buildPlace({ name: 'Aroma' }),
@@ -103,4 +96,14 @@ test("saving a friend's entry lets the user log visits to it", async () => {
   await pressButton('Save to my places');
 
   expect(await screen.findByRole('button', { name: 'Log visit' })).toBeOnTheScreen();
+});
+
+test('a dialog over a sheet shares its native modal', async () => {
+  await renderList('member');
+  await pressButton(/Members/);
+
+  await pressButton('Leave list');
+
+  expect(screen.getByText('Leave this list?')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
 });

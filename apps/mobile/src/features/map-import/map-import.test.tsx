@@ -6,6 +6,8 @@ import { File, Paths } from 'expo-file-system';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { buildPlaceDetails } from '../../../../server/test/builders';
+import { buildCandidate, buildImportJob } from '../../../test/builders';
+import { pressButton } from '../../../test/press-button';
 import { buildUser, renderApp } from '../../../test/render-app';
 import { createSyncHandler } from '../../../test/sync-handler';
 import { pickFile } from './pick-file';
@@ -30,32 +32,11 @@ async function renderWithSync(path: string, apiHandlers: Record<string, () => un
 }
 
 function buildJob(): ImportJob {
-  const match = buildPlaceDetails();
-  return {
-    id: randomUUID(),
-    userId: randomUUID(),
+  return buildImportJob({
     kind: 'mapList',
-    input: 'Rome.csv',
-    status: 'review',
-    candidates: [
-      {
-        rawName: match.name,
-        cityHint: null,
-        match,
-        selected: true,
-        alternatives: [],
-        excerpt: '',
-        hasTimedOut: false,
-      },
-    ],
-    error: null,
-    errorCode: null,
-    sourceUrl: null,
-    devicePageUrl: null,
+    candidates: [buildCandidate({ match: buildPlaceDetails() })],
     mapSource: { title: 'Rome', lists: [{ name: 'Rome', emoji: '🍝' }], missingCount: 0 },
-    summary: null,
-    createdAt: '2026-01-01T00:00:00.000Z',
-  };
+  });
 }
 
 test('a picked file keeps its original name', async () => {
@@ -79,8 +60,8 @@ test('a picked file goes through review to its summary', async () => {
     [`POST /imports/${job.id}/confirm`]: () => summary,
   });
 
-  await fireEvent.press(await screen.findByText('Choose a file'));
-  await fireEvent.press(await screen.findByRole('button', { name: 'Import 1 place' }));
+  fireEvent.press(await screen.findByText('Choose a file'));
+  await pressButton('Import 1 place');
   expect(await screen.findByText('1 place imported')).toBeOnTheScreen();
 });
 
@@ -88,7 +69,7 @@ test('a failed confirmation returns to the review', async () => {
   const job = buildJob();
   await renderWithSync(`/review/${job.id}`, { [`GET /imports/${job.id}`]: () => job });
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Import 1 place' }));
+  await pressButton('Import 1 place');
   await waitFor(() =>
     expect(toast).toHaveBeenCalledWith(expect.objectContaining({ title: "Couldn't import" })),
   );
@@ -98,7 +79,7 @@ test('a failed confirmation returns to the review', async () => {
 test('an export goes to the share sheet as a file', async () => {
   await renderWithSync('/profile', { 'GET /exports/geojson': () => ({ features: [] }) });
 
-  await fireEvent.press(await screen.findByText('Export everything'));
+  fireEvent.press(await screen.findByText('Export everything'));
   const file = new File(Paths.cache, 'restaurant-list.geojson');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.anything()));
   expect(await file.text()).toBe('{"features":[]}');

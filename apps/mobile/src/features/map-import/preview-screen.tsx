@@ -1,5 +1,4 @@
-import { replaceMatch, type Candidate } from '@restaurant-list/core/candidate';
-import type { Selection } from '@restaurant-list/core/import-confirmation';
+import type { Candidate } from '@restaurant-list/core/candidate';
 import type { ImportJob } from '@restaurant-list/core/import-job';
 import { planImport } from '@restaurant-list/core/import-plan';
 import type { MapSource } from '@restaurant-list/core/map-source';
@@ -14,15 +13,15 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { showErrorToast } from '../../ui/toast';
 import { MatchPicker } from '../imports/match-picker';
+import { useImportConfirmation } from '../imports/use-import-confirmation';
 import { useReviewDraft } from '../imports/use-review-draft';
 import { DestinationPicker, useDestinationChoice } from './destination-picker';
 import { GroupedList, type Group } from './grouped-list';
 import { PreviewHeader } from './preview-header';
 import { PreviewRow } from './preview-row';
-import { useImportConfirmation } from './use-import-confirmation';
 
 export function PreviewScreen({ job, source }: { job: ImportJob; source: MapSource }) {
-  const [candidates, setCandidates] = useReviewDraft(job);
+  const { candidates, selections, toggleCandidate, setAllSelected, setMatch } = useReviewDraft(job);
   const [candidateToChange, setCandidateToChange] = useState<Candidate>();
   const choice = useDestinationChoice(source.lists);
   const confirmation = useImportConfirmation(job.id);
@@ -40,17 +39,9 @@ export function PreviewScreen({ job, source }: { job: ImportJob; source: MapSour
   const placeCount = candidates.filter(({ row }) => !row?.skipReason).length;
   const isSinglePlace = source.lists.length === 0 && placeCount === 1;
 
-  function updateCandidate(previous: Candidate, next: Candidate) {
-    setCandidates(candidates.map((candidate) => (candidate === previous ? next : candidate)));
-  }
-
-  function toggleAll() {
-    setCandidates(candidates.map((candidate) => ({ ...candidate, selected: !isAllSelected })));
-  }
-
   function importPlaces() {
     confirmation.mutate(
-      { selections: getSelections(candidates, job.candidates), destination: choice.destination },
+      { selections, destination: choice.destination },
       { onError: (error) => showErrorToast("Couldn't import", getErrorMessage(error)) },
     );
   }
@@ -64,7 +55,7 @@ export function PreviewScreen({ job, source }: { job: ImportJob; source: MapSour
           <Button
             label={isAllSelected ? 'Untick all' : 'Tick all'}
             variant="plain"
-            onPress={toggleAll}
+            onPress={() => setAllSelected(!isAllSelected)}
           />
         )
       }
@@ -92,9 +83,7 @@ export function PreviewScreen({ job, source }: { job: ImportJob; source: MapSour
         renderItem={(candidate) => (
           <PreviewRow
             candidate={candidate}
-            onToggle={() =>
-              updateCandidate(candidate, { ...candidate, selected: !candidate.selected })
-            }
+            onToggle={() => toggleCandidate(candidate)}
             onChangeMatch={() => setCandidateToChange(candidate)}
           />
         )}
@@ -103,7 +92,7 @@ export function PreviewScreen({ job, source }: { job: ImportJob; source: MapSour
         <MatchPicker
           candidate={candidateToChange}
           onPick={(place) => {
-            updateCandidate(candidateToChange, replaceMatch(candidateToChange, place));
+            setMatch(candidateToChange, place);
             setCandidateToChange(undefined);
           }}
           onClose={() => setCandidateToChange(undefined)}
@@ -123,7 +112,7 @@ function SavingScreen({ progress }: { progress: number }) {
   );
 }
 
-/** Groups by the server's verdict, so that a row does not jump away when the user ticks it. */
+/** Groups by `selected` in `originals`, so that a row does not move when the user selects it. */
 function groupCandidates(candidates: Candidate[], originals: Candidate[]): Group<Candidate>[] {
   const isCertain = (index: number) => originals[index]?.selected === true;
   return [
@@ -134,13 +123,4 @@ function groupCandidates(candidates: Candidate[], originals: Candidate[]): Group
     { title: 'Ready', items: candidates.filter((_, index) => isCertain(index)) },
     { title: 'Skipped', items: candidates.filter(({ row }) => row?.skipReason) },
   ];
-}
-
-/** Only a corrected match is sent back, which keeps the request for a long list small. */
-function getSelections(candidates: Candidate[], originals: Candidate[]): Selection[] {
-  return candidates.flatMap(({ selected, match }, index) => {
-    if (!selected || !match) return [];
-    const isCorrected = match.providerPlaceId !== originals[index]?.match?.providerPlaceId;
-    return { index, place: isCorrected ? match : undefined };
-  });
 }

@@ -8,6 +8,8 @@ export function ScreenStack() {
     <Stack
       screenOptions={({ route, navigation }) => ({
         ...getBackButtonOptions(navigation.getState().routes[0]?.key === route.key),
+        // From iOS 26 a swipe anywhere goes back by default, which conflicts with maps and cards.
+        fullScreenGestureEnabled: false,
         headerBackButtonDisplayMode: 'minimal',
         headerShadowVisible: false,
         headerStyle: { backgroundColor: colors.background },

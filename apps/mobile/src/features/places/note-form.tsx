@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_NOTE_LENGTH, noteSchema, type Place } from '@restaurant-list/core/place';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -12,6 +11,7 @@ import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-text-field';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { useLeaveEffect } from '../navigation/use-leave-effect';
 
 // `previousNote` is the saved note at the first keystroke, which reveals a concurrent edit.
 const formSchema = z.object({ note: noteSchema, previousNote: noteSchema });
@@ -46,17 +46,16 @@ export function NoteForm({ place }: { place: Place }) {
     if (!isEdited) reset(toUneditedValues(savedNote));
   }, [isEdited, savedNote, reset]);
 
-  const saveNote = useCallback(() => {
+  function saveNote() {
     const { data: values } = formSchema.safeParse(getValues());
     if (!values || values.note === values.previousNote) return;
     submitEdit({ type: 'place.setNote', providerPlaceId, ...values });
     storedDraft.remove();
     reset(toUneditedValues(values.note));
     Keyboard.dismiss();
-  }, [getValues, providerPlaceId, reset, storedDraft, submitEdit]);
+  }
 
-  // A focus effect's cleanup runs when the screen is covered or removed.
-  useFocusEffect(useCallback(() => saveNote, [saveNote]));
+  useLeaveEffect(saveNote);
 
   return (
     <View style={styles.form}>

@@ -1,6 +1,6 @@
 import type { Place } from '@restaurant-list/core/place';
 import { getAverageRating } from '@restaurant-list/core/rating';
-import { isSameRestaurant } from '@restaurant-list/core/same-restaurant';
+import { findSameRestaurant } from '@restaurant-list/core/same-restaurant';
 import { sortVisits } from '@restaurant-list/core/sort-order';
 import type { Visit } from '@restaurant-list/core/visit';
 import { router } from 'expo-router';
@@ -48,7 +48,7 @@ function EntryScreen({ providerPlaceId }: { providerPlaceId: string }) {
     ?.get(providerPlaceId);
   if (!entry) return <MissingPlaceScreen />;
 
-  const place = places.find((savedPlace) => isSameRestaurant(savedPlace, entry.placeRef));
+  const place = findSameRestaurant(places, entry.placeRef);
   if (!place) return <UnsavedPlaceScreen placeRef={entry.placeRef} />;
   return <SavedPlaceScreen key={place.providerPlaceId} place={place} />;
 }

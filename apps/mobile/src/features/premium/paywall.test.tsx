@@ -2,6 +2,7 @@ import { toast } from 'burnt';
 import * as StoreKit from 'expo-iap';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
+import { pressButton } from '../../../test/press-button';
 import { buildUser, renderApp } from '../../../test/render-app';
 import { emitStorePurchase, resetStoreKit, STORE_PURCHASE } from '../../../test/store-kit';
 import { createSyncHandler } from '../../../test/sync-handler';
@@ -36,10 +37,6 @@ async function renderWithStore(path = '/paywall') {
     },
   });
   return user;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function waitForToast(title: string) {

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { isRefusal } from '../../data/api-client';
 import { useServices } from '../../data/app-provider';
-import { isRefusal, useRecordTransaction } from './use-record-transaction';
+import { useRecordTransaction } from './use-record-transaction';
 
 // With TanStack Query's backoff this is about eight minutes. After that, the next launch retries.
 const MAX_RETRY_COUNT = 20;

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { isRefusal } from '../../data/api-client';
 import { useUser } from '../../data/collection-hooks';
 import type { Offer, Subscriptions } from '../../data/subscriptions';
-import { isRefusal, useRecordTransaction } from './use-record-transaction';
+import { useRecordTransaction } from './use-record-transaction';
 
 const NOTICES = {
   failed: "The purchase didn't go through. Try again.",

@@ -30,8 +30,3 @@ export function useRecordTransaction(): (transaction: StoreTransaction) => Promi
     }
   };
 }
-
-/** Whether the server rejected a transaction, so that sending it again would not help. */
-export function isRefusal(error: Error): boolean {
-  return error instanceof ApiError && error.statusCode < 500 && error.code !== 'rate_limited';
-}

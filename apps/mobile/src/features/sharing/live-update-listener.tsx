@@ -1,9 +1,10 @@
 import { LIVE_UPDATES_PATH } from '@restaurant-list/core/live-updates';
-import { focusManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useSyncEngine } from '../../data/account-provider';
 import { useServices } from '../../data/app-provider';
 import { useIsOnline } from '../../data/connectivity';
+import { useIsInForeground } from '../../data/foreground';
 import { refetchActivity } from '../activity/activity-query';
 import { startLiveConnection } from './live-connection';
 import { openSocket } from './open-socket';
@@ -14,7 +15,7 @@ export function LiveUpdateListener() {
   const { requestSync } = useSyncEngine();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const isInForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
     if (!isOnline || !isInForeground) return;
@@ -33,8 +34,4 @@ export function LiveUpdateListener() {
   }, [isOnline, isInForeground, apiUrl, requestSync, queryClient]);
 
   return null;
-}
-
-function subscribeToFocus(listener: () => void): () => void {
-  return focusManager.subscribe(listener);
 }

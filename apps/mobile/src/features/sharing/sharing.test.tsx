@@ -1,35 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import type { ActivityItem } from '@restaurant-list/core/activity';
 import { toPlaceRef } from '@restaurant-list/core/place';
-import type { OwnedList } from '@restaurant-list/core/sharing';
 import { focusManager } from '@tanstack/react-query';
 import * as Clipboard from 'expo-clipboard';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 import { buildPlaceDetails } from '../../../../server/test/builders';
+import { buildList, TIMESTAMP } from '../../../test/builders';
 import { FakeWebSocket } from '../../../test/fake-web-socket';
+import { pressButton } from '../../../test/press-button';
 import { buildUser, renderApp } from '../../../test/render-app';
 import { createSyncHandler } from '../../../test/sync-handler';
 
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => 'session-token' }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
-const TIMESTAMP = '2026-01-01T00:00:00.000Z';
-const LIST: OwnedList = {
-  id: randomUUID(),
-  role: 'owner',
-  name: 'Rome',
-  emoji: '🍝',
-  isCollaborative: false,
-  ownerId: randomUUID(),
-  ownerName: 'Ada',
-  members: [],
-  followerCount: 0,
-  shareToken: 'share-token',
-  inviteToken: null,
-  createdAt: TIMESTAMP,
-  updatedAt: TIMESTAMP,
-};
+const LIST = buildList({ shareToken: 'share-token' });
 const BULK_ADDITION: ActivityItem = {
   id: randomUUID(),
   list: LIST,
@@ -54,13 +40,13 @@ describe('the share link', () => {
       path: `/list/${LIST.id}`,
       apiHandlers: { 'POST /sync': createSyncHandler({ user, lists: [LIST] }) },
     });
-    fireEvent.press(await screen.findByRole('button', { name: 'Share list' }));
+    await pressButton('Share list');
   }
 
   test('goes to the system share sheet', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await openLinkSheet();
-    fireEvent.press(await screen.findByRole('button', { name: 'Send link' }));
+    await pressButton('Send link');
     expect(share).toHaveBeenCalledWith(
       { url: 'http://localhost/s/share-token' },
       { subject: 'Rome' },
@@ -69,7 +55,7 @@ describe('the share link', () => {
 
   test('can be copied', async () => {
     await openLinkSheet();
-    fireEvent.press(await screen.findByRole('button', { name: 'Copy link' }));
+    await pressButton('Copy link');
     await screen.findByText('Link copied');
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith('http://localhost/s/share-token');
   });

@@ -1,25 +1,23 @@
 import type { PlaceDetails, PlaceRef } from '@restaurant-list/core/place';
-import { toPlaceDetails } from '@restaurant-list/core/place-search';
-import { isSameRestaurant } from '@restaurant-list/core/same-restaurant';
+import { toPlaceDetails, type PlaceSearch } from '@restaurant-list/core/place-search';
+import { findSameRestaurant } from '@restaurant-list/core/same-restaurant';
 import { useMutation } from '@tanstack/react-query';
 import { useSyncEngine } from '../../data/account-provider';
-import type { ApiClient } from '../../data/api-client';
-import { useApi } from '../../data/app-provider';
+import { usePlaceSearch } from '../../data/app-provider';
 import { usePlaces } from '../../data/collection-hooks';
 import { showSuccessToast } from '../../ui/toast';
-import { createPlaceSearch } from '../add-place/place-search';
 
 const UNKNOWN_DETAILS = { address: '', type: '', neighbourhood: '', website: '', phone: '' };
 
 /** Returns a function that saves a place from someone's list as the user's own, offline too. */
 export function useSaveSharedPlace(): (placeRef: PlaceRef) => void {
-  const api = useApi();
+  const placeSearch = usePlaceSearch();
   const places = usePlaces();
   const { submitEdit } = useSyncEngine();
 
   // An entry has no address or type. A failed lookup leaves the saved place without them.
   const { mutate: completeDetails } = useMutation({
-    mutationFn: (placeRef: PlaceRef) => findDatasetDetails(api, placeRef),
+    mutationFn: (placeRef: PlaceRef) => findDatasetDetails(placeSearch, placeRef),
     onSuccess(details, placeRef) {
       if (!details) return;
       const { providerPlaceId } = placeRef;
@@ -28,7 +26,7 @@ export function useSaveSharedPlace(): (placeRef: PlaceRef) => void {
   });
 
   return function saveSharedPlace(placeRef) {
-    if (places.some((place) => isSameRestaurant(place, placeRef))) {
+    if (findSameRestaurant(places, placeRef)) {
       return showSuccessToast('Already in your places');
     }
     submitEdit({
@@ -42,10 +40,10 @@ export function useSaveSharedPlace(): (placeRef: PlaceRef) => void {
 }
 
 async function findDatasetDetails(
-  api: ApiClient,
+  placeSearch: PlaceSearch,
   { providerPlaceId, name, lat, lng }: PlaceRef,
 ): Promise<PlaceDetails | undefined> {
-  const { results } = await createPlaceSearch(api).search(name, { lat, lng });
+  const { results } = await placeSearch.search(name, { lat, lng });
   const result = results.find(({ id }) => id === providerPlaceId);
   return result && toPlaceDetails(result);
 }

@@ -1,12 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useSyncEngine } from '../../data/account-provider';
-import type { ApiClient } from '../../data/api-client';
+import type { ApiRequest } from '../../data/api-client';
 import { useApi } from '../../data/app-provider';
 import { getErrorMessage } from '../../data/error-message';
 import { showErrorToast } from '../../ui/toast';
 import { refetchActivity } from '../activity/activity-query';
-
-type ApiRequest = Parameters<ApiClient['requestText']>[0];
 
 /** Sends a request that changes who can see a list. On success, the device holds the result. */
 export function useSharingRequest(onSuccess?: () => void) {

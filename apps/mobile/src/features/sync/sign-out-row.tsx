@@ -1,12 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
+import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { useEraseAccount, useSyncEngine } from '../../data/account-provider';
+import { useSyncEngine } from '../../data/account-provider';
 import { useApi } from '../../data/app-provider';
 import { revokeSession } from '../../data/session-revocation';
 import { Dialog } from '../../ui/dialog';
 import { formatCount } from '../../ui/format';
+import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Spinner } from '../../ui/spinner';
+import { useEraseAccount } from '../account/use-erase-account';
+import { loadPendingShares } from '../imports/pending-shares';
 
 export function SignOutRow() {
   const api = useApi();
@@ -20,8 +24,9 @@ export function SignOutRow() {
       if (store.getState().unsentMutations.length > 0) await syncNow();
     },
     onSettled() {
-      const { unsentMutations, refusedTexts } = store.getState();
-      const count = unsentMutations.length + refusedTexts.length;
+      const { collection, unsentMutations, refusedTexts } = store.getState();
+      const pendingShares = loadPendingShares(collection.user.id);
+      const count = unsentMutations.length + refusedTexts.length + pendingShares.length;
       if (count === 0) signOut.mutate();
       else setUnsavedCount(count);
     },
@@ -32,6 +37,7 @@ export function SignOutRow() {
       <Row
         title="Sign out"
         titleColor="tint"
+        leading={<Icon glyph={LogOut} color="tint" />}
         trailing={(sendEdits.isPending || signOut.isPending) && <Spinner />}
         onPress={sendEdits.mutate}
       />

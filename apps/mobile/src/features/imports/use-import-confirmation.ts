@@ -4,8 +4,9 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSyncEngine } from '../../data/account-provider';
 import { useApi } from '../../data/app-provider';
+import { getJobQueryKey, UNFINISHED_IMPORTS_QUERY_KEY } from './query-keys';
 
-/** The share of the work that is done when each step starts. */
+/** The fraction of the work that is done when each step starts. */
 const PROGRESS = { sendingEdits: 0.1, saving: 0.3, downloading: 0.7 };
 
 /** Confirms a job of any kind, and resolves with its summary once the new places are on the device. */
@@ -34,10 +35,10 @@ export function useImportConfirmation(jobId: string) {
     },
     onSuccess(summary) {
       queryClient.setQueryData<ImportJob>(
-        ['imports', jobId],
+        getJobQueryKey(jobId),
         (job) => job && { ...job, status: 'done', summary },
       );
-      void queryClient.invalidateQueries({ queryKey: ['imports', 'unfinished'] });
+      void queryClient.invalidateQueries({ queryKey: UNFINISHED_IMPORTS_QUERY_KEY });
     },
   });
   return { ...mutation, progress };

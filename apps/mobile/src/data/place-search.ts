@@ -1,5 +1,5 @@
 import { searchResponseSchema, type PlaceSearch } from '@restaurant-list/core/place-search';
-import type { ApiClient } from '../../data/api-client';
+import type { ApiClient } from './api-client';
 
 export const SEARCH_TIMEOUT_MS = 8000;
 

@@ -1,0 +1,5 @@
+export const UNFINISHED_IMPORTS_QUERY_KEY = ['imports', 'unfinished'];
+
+export function getJobQueryKey(jobId: string) {
+  return ['imports', jobId];
+}

@@ -1,0 +1,1 @@
+export { Modal as NestableModal } from 'react-native';
