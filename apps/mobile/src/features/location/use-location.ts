@@ -27,7 +27,10 @@ export function useLocation(): DeviceLocation {
   async function requestLocation() {
     try {
       const { granted } = await Location.requestForegroundPermissionsAsync();
-      if (granted) return queryClient.setQueryData<Coordinates>(QUERY_KEY, await readLocation());
+      if (granted) {
+        const location = await readLocation({ mayShowUserSettingsDialog: true });
+        return queryClient.setQueryData<Coordinates>(QUERY_KEY, location);
+      }
       showErrorToast('Location is off', 'Allow it in your settings.');
     } catch {
       showErrorToast("Couldn't find your location");
@@ -40,12 +43,13 @@ export function useLocation(): DeviceLocation {
 
 async function readLocationIfPermitted(): Promise<Coordinates | null> {
   const { granted } = await Location.getForegroundPermissionsAsync();
-  return granted ? readLocation() : null;
+  // Closing Android's "turn on location" dialog refocuses the app, which would open it again.
+  return granted ? readLocation({ mayShowUserSettingsDialog: false }) : null;
 }
 
-async function readLocation(): Promise<Coordinates> {
+async function readLocation(options: Location.LocationOptions): Promise<Coordinates> {
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-    (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+    (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced, ...options }));
   return { lat: coords.latitude, lng: coords.longitude };
 }

@@ -30,6 +30,12 @@ export function getLayers(baseStyle: StyleSpecification, colors: Colors): Layers
   };
 }
 
+const ICON_LAYOUT = {
+  'icon-size': MARKER_RADIUS / MARKER_IMAGE_RADIUS,
+  'icon-allow-overlap': true,
+};
+
+// iOS converts each expression to an NSExpression, which can crash on `coalesce` or `case`.
 const MARKER_LAYERS: LayerSpecification[] = [
   {
     id: MARKER_OUTLINE_LAYER_ID,
@@ -43,18 +49,25 @@ const MARKER_LAYERS: LayerSpecification[] = [
     },
   },
   {
-    id: 'marker-icons',
+    id: 'cuisine-icons',
     source: 'markers',
     type: 'symbol',
+    filter: ['has', 'cuisine'],
+    layout: { ...ICON_LAYOUT, 'icon-image': ['get', 'cuisine'] },
+  },
+  {
+    id: 'cluster-icons',
+    source: 'markers',
+    type: 'symbol',
+    filter: ['has', 'point_count'],
     layout: {
+      ...ICON_LAYOUT,
       'icon-image': [
         'step',
-        ['coalesce', ['get', 'point_count'], 1],
-        ['get', 'cuisine'],
+        ['get', 'point_count'],
+        'cluster-2',
         ...CLUSTER_LABELS.flatMap(({ minCount }) => [minCount, `cluster-${minCount}`]),
       ],
-      'icon-size': MARKER_RADIUS / MARKER_IMAGE_RADIUS,
-      'icon-allow-overlap': true,
     },
   },
 ];

@@ -2,6 +2,9 @@ import type { Feature, Point } from 'geojson';
 import { MAX_ZOOM, wrapLongitude, type Camera } from '../camera';
 import type { MarkerProperties } from './sources';
 
+/** Extends a marker to the 44 points of a touch target. */
+export const PRESS_TOLERANCE = 4;
+
 export type MapPress =
   { kind: 'zoom'; camera: Camera } | { kind: 'select'; providerPlaceIds: string[] };
 

@@ -15,12 +15,9 @@ import { useThemeName } from '../../../ui/theme';
 import { MAX_ZOOM, wrapLongitude } from '../camera';
 import { MARKER_OUTLINE_LAYER_ID } from './layers';
 import { CAMERA_ANIMATION_MS, type MapCanvasProps } from './map-canvas-props';
-import { resolveMapPress } from './map-press';
+import { PRESS_TOLERANCE, resolveMapPress } from './map-press';
 import { MARKER_IMAGES } from './marker-images';
 import { CLUSTER_OPTIONS } from './sources';
-
-// Extends a marker to the 44 points of a touch target.
-const PRESS_TOLERANCE = 4;
 
 export function WebGlCanvas({
   accessibilityLabel,
