@@ -20,7 +20,6 @@ export async function checkLargeInputs(namePattern: RegExp): Promise<boolean> {
   // Every 5xx response and every crash of a job is logged at this level.
   const errorLog: string[] = [];
   const server = await startTestServer({
-    environment: { RATE_LIMIT_SCALE: '100' },
     services: {
       logger: createLogger('error', { write: (line) => errorLog.push(line) }),
       outboundFetch: () => Promise.resolve(toResponse(page)),

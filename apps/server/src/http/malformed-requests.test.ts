@@ -33,7 +33,7 @@ test.each(await listRoutesWithInput())('%s survives a mutated request', async (r
     const { status } = await sendRouteRequest(route, routeCase, scenario.actors.owner, scenario);
     expect(status).toBeLessThan(500);
   });
-  await fc.assert(property, getRunParameters(15));
+  await fc.assert(property.beforeEach(resetGuessesAndImports), getRunParameters(15));
 });
 
 test.each(Object.entries(EDIT_CASES))(
@@ -132,4 +132,12 @@ async function listRoutesWithInput() {
     const [method, path] = route.replace(/:(\w+)/g, '{$1}').split(' ');
     return method === 'POST' || paths[path]?.[method.toLowerCase()].parameters;
   });
+}
+
+/** A spent guess budget or a confirmed import would stop later requests before their handlers. */
+async function resetGuessesAndImports() {
+  await server.pool.query('delete from guess_counters');
+  await server.pool.query(
+    "update import_jobs set status = 'review', summary = null where status = 'done'",
+  );
 }

@@ -90,12 +90,15 @@ describe('files', () => {
     const field = fc.constantFrom(...Object.keys(SOLE), 'altNames', 'website', 'instagram');
     const records = fc
       .sample(fc.tuple(field, malformedValue), getRunParameters(500))
-      .map(([name, fieldValue], index) => ({ ...SOLE, id: `p_${index}`, [name]: fieldValue }));
+      .map(([name, fieldValue], index) => ({ ...SOLE, [name]: fieldValue, id: `p_${index}` }));
 
     const output = await loadRecords(records);
 
     const storedCount = (await listPlaces()).length;
-    expect(output).toContain(`${storedCount} added, ${records.length - storedCount} invalid`);
+    const [added, invalid] = [storedCount, records.length - storedCount].map((count) =>
+      count.toLocaleString('en-US'),
+    );
+    expect(output).toContain(`${added} added, ${invalid} invalid`);
   });
 });
 
