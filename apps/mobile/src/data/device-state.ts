@@ -7,5 +7,9 @@ export function trackDeviceState(): void {
   // The reachability probe calls a third party, and only the link state is needed.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false));
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // iOS sends no network events to an app in the background.
+    if (state === 'active') void NetInfo.refresh();
+  });
 }

@@ -13,7 +13,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Stands in for content that is empty, failed to load or needs a connection. */
+/** Replaces content that is empty, failed to load or needs a connection. */
 export function EmptyState({ glyph, title, message, children }: EmptyStateProps) {
   return (
     <View style={styles.container}>

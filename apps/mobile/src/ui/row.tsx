@@ -19,7 +19,6 @@ export interface RowProps {
   role?: 'button' | 'checkbox' | 'radio' | 'switch';
   isChecked?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
 }
 
 export function Row({
@@ -32,7 +31,6 @@ export function Row({
   role = 'button',
   isChecked,
   onPress,
-  onLongPress,
 }: RowProps) {
   const styles = useStyles();
   const content = (
@@ -61,7 +59,6 @@ export function Row({
       role={role}
       aria-checked={isChecked}
       onPress={() => onPress()}
-      onLongPress={onLongPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}

@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 
 /** Returns undefined when the user cancels. */
 export async function pickFile(): Promise<Blob | undefined> {
-  // No type filter: phones do not know KML and GeoJSON, and would grey those files out.
+  // No type filter: phones have no MIME type for KML or GeoJSON, and would disable those files.
   const asset = (await getDocumentAsync()).assets?.[0];
   if (!asset) return undefined;
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-/** Holds `value` still while the screen is covered, so edits elsewhere do not redraw the map. */
+/** Returns `value` as of the screen's last focus, so edits elsewhere do not recompute the screen. */
 export function useValueWhileFocused<Value>(value: Value): Value {
   const isFocused = useIsFocused();
   const [heldValue, setHeldValue] = useState(value);

@@ -20,7 +20,7 @@ export function getDirectionsUrl({ lat, lng }: Coordinates): string {
     : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`;
 }
 
-/** Datasets often omit the scheme. Prefixing one also disarms a scheme such as `javascript:`. */
+/** Datasets often omit the scheme. Prefixing one also neutralizes a scheme such as `javascript:`. */
 export function getWebsiteUrl(website: string): string {
   return /^https?:\/\//i.test(website) ? website : `https://${website}`;
 }

@@ -23,7 +23,7 @@ const toUneditedValues = (note: string) => ({ note, previousNote: note });
 /** Stores a draft at each keystroke, and saves it on "Save note" or when the screen is left. */
 export function NoteForm({ place }: { place: Place }) {
   const { providerPlaceId, note: savedNote } = place;
-  const { submitEdit } = useSyncEngine();
+  const { store, submitEdit } = useSyncEngine();
   const user = useUser();
   const [storedDraft] = useState(() =>
     defineAccountValue(`note-draft:${providerPlaceId}`, draftSchema)(user.id),
@@ -55,7 +55,12 @@ export function NoteForm({ place }: { place: Place }) {
     Keyboard.dismiss();
   }
 
-  useLeaveEffect(saveNote);
+  useLeaveEffect(() => {
+    // An edit would end the deletion's undo and then be refused. An undo restores the draft.
+    const { collection, undoableMutation } = store.getState();
+    const isDeletedByUser = undoableMutation && !collection.places.has(providerPlaceId);
+    if (!isDeletedByUser) saveNote();
+  });
 
   return (
     <View style={styles.form}>

@@ -92,6 +92,16 @@ test.each([
   expect(screen.queryByText('Another version of this note')).toBeNull();
 });
 
+test('deleting a place with an unsaved note can be undone', async () => {
+  await renderPlace();
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Book ahead');
+
+  await pressButton('Delete place');
+  await pressButton('Delete');
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
 test('the cuisine can be changed', async () => {
   await renderPlace({ type: '' });
 

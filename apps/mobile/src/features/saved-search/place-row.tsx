@@ -74,7 +74,7 @@ export function PlaceRow({
         </View>
         {isSelecting && <CheckboxMark isChecked={isSelected} />}
       </Pressable>
-      {!isSaved && !isSelecting && <SaveEntryButton entry={{ placeRef: place }} />}
+      {!isSaved && !isSelecting && <SaveEntryButton placeRef={place} />}
     </View>
   );
 }

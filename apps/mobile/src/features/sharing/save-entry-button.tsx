@@ -1,10 +1,10 @@
-import type { ListEntry } from '@restaurant-list/core/list';
+import type { PlaceRef } from '@restaurant-list/core/place';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { usePlace } from '../../data/collection-hooks';
 import { IconButton } from '../../ui/icon-button';
 import { useSaveSharedPlace } from './use-save-shared-place';
 
-export function SaveEntryButton({ entry: { placeRef } }: { entry: Pick<ListEntry, 'placeRef'> }) {
+export function SaveEntryButton({ placeRef }: { placeRef: PlaceRef }) {
   const savedPlace = usePlace(placeRef.providerPlaceId);
   const saveSharedPlace = useSaveSharedPlace();
   if (savedPlace) return null;

@@ -1,12 +1,11 @@
-import type { List } from '@restaurant-list/core/list';
+import type { OwnedList } from '@restaurant-list/core/sharing';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { IconButton } from '../../ui/icon-button';
 import { LinkSheet } from './link-sheet';
 
-export function ShareButton({ list }: { list: List }) {
+export function ShareButton({ list }: { list: OwnedList }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (list.role !== 'owner') return null;
   return (
     <>
       <IconButton label="Share list" glyph={Share} onPress={() => setIsSheetOpen(true)} />
