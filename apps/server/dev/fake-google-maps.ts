@@ -28,7 +28,7 @@ export function getShortLink(listId: string): string {
   return `https://maps.app.goo.gl/${listId}`;
 }
 
-/** Serves short links and paged list replies in Google's format. A null list is private. */
+/** Serves short links and paged list responses in Google's format. A null list is private. */
 export function createFakeGoogleMaps(initialLists: Record<string, FakeList | null> = {}) {
   const listsById = new Map(Object.entries(initialLists));
 
@@ -50,8 +50,8 @@ export function createFakeGoogleMaps(initialLists: Record<string, FakeList | nul
     if (pathname !== '/maps/preview/entitylist/getlist' || list === undefined) return undefined;
 
     const offset = decodePageToken(/!5B([\w-]+)!/.exec(request)?.[1] ?? '');
-    const reply = list ? buildPage(listId, list, offset) : [null, null, [4, listId]];
-    return new Response(`)]}'\n${JSON.stringify(reply)}`, {
+    const body = list ? buildPage(listId, list, offset) : [null, null, [4, listId]];
+    return new Response(`)]}'\n${JSON.stringify(body)}`, {
       headers: { 'content-type': 'application/json; charset=UTF-8' },
     });
   }

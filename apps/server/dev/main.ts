@@ -3,9 +3,7 @@ import { getLoadHint } from '../src/catalog/load-hint';
 import { createPlaceSearch } from '../src/catalog/place-search';
 import { systemClock } from '../src/clock';
 import { runCommand } from '../src/command';
-import { connectDatabase } from '../src/database/connection';
-import { createDatabaseIfMissing, getLocalDatabaseUrl } from '../src/database/local-database';
-import { migrateDatabase } from '../src/database/migrate';
+import { getLocalDatabaseUrl, openLocalDatabase } from '../src/database/local-database';
 import { loadEnvironment } from '../src/environment';
 import { startListening } from '../src/http/listener';
 import { createLogger } from '../src/logger';
@@ -30,9 +28,7 @@ await runCommand(async () => {
     ...environment,
     DATABASE_URL: getLocalDatabaseUrl(environment),
   });
-  await createDatabaseIfMissing(settings.databaseUrl);
-  const connection = await connectDatabase(settings.databaseUrl);
-  await migrateDatabase(connection);
+  const connection = await openLocalDatabase(settings.databaseUrl);
   const [metroUrl] = await Promise.all([
     startMetro(settings.publicUrl),
     loadSamplePlaces(connection),

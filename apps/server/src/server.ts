@@ -24,6 +24,7 @@ import { createRateLimiters } from './http/rate-limiter';
 import { registerSecurityHeaders } from './http/security-headers';
 import { registerSystemRoutes } from './http/system-routes';
 import { registerWriteQueue } from './http/write-queue';
+import { registerImportWorkers } from './imports/import-workers';
 import { registerImportRoutes } from './imports/routes';
 import type { Context, Services } from './services';
 import { registerSharingRoutes } from './sharing/routes';
@@ -77,4 +78,5 @@ async function registerApi(api: Api, context: Context): Promise<void> {
   registerSharingRoutes(api, context);
   registerExportRoutes(api, context);
   await registerImportRoutes(api, context);
+  registerImportWorkers(api, context);
 }

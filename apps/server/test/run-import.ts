@@ -42,3 +42,13 @@ export async function runImport(user: TestUser, input: string, fields?: Partial<
   if (status !== 200) throw new Error(`POST /imports returned ${status}: ${body.message}`);
   return waitForImport(user, body.id);
 }
+
+export async function runFileImport(
+  user: TestUser,
+  name: string,
+  text: string,
+  fields?: Record<string, string>,
+) {
+  const { body } = await requestUpload(user, '/imports/file', [new File([text], name)], fields);
+  return waitForImport(user, body.id);
+}

@@ -1,12 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { connectDatabase } from '../src/database/connection';
 import {
-  createDatabaseIfMissing,
   dropDatabase,
   getLocalDatabaseUrl,
+  openLocalDatabase,
   replaceDatabaseName,
 } from '../src/database/local-database';
-import { migrateDatabase } from '../src/database/migrate';
 import { loadEnvironment } from '../src/environment';
 
 export function generateTestDatabaseUrl() {
@@ -17,9 +15,7 @@ export function generateTestDatabaseUrl() {
 /** Opens a migrated database: `existingUrl`, or else a throwaway one that `close` drops. */
 export async function openTestDatabase(existingUrl?: string) {
   const databaseUrl = existingUrl ?? generateTestDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl);
-  const connection = await connectDatabase(databaseUrl);
-  await migrateDatabase(connection);
+  const connection = await openLocalDatabase(databaseUrl);
   return {
     databaseUrl,
     connection,

@@ -5,6 +5,7 @@ import { textSchema } from './text';
 import { timestampSchema } from './time';
 
 export const MAX_PLACE_NAME_LENGTH = 200;
+export const MAX_ADDRESS_LENGTH = 500;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_TIP_LENGTH = 20_000;
 export const MAX_TIP_COUNT = 50;
@@ -33,7 +34,7 @@ export function toPlaceRef({ providerPlaceId, name, lat, lng, cuisine }: PlaceRe
 
 /** What is known about a restaurant before anyone saves it. An unknown field is ''. */
 export const placeDetailsSchema = placeRefSchema.extend({
-  address: textSchema.max(500),
+  address: textSchema.max(MAX_ADDRESS_LENGTH),
   /** A display label that is finer than `cuisine`, such as "Thai". */
   type: textSchema.max(100),
   neighbourhood: textSchema.max(200),

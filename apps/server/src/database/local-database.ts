@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../command';
 import type { Environment } from '../environment';
-import { connectDatabase, type Database } from './connection';
+import { connectDatabase, type Database, type DatabaseConnection } from './connection';
+import { migrateDatabase } from './migrate';
 
 const DEFAULT_DATABASE_NAME = 'restaurant_list';
 const INVALID_CATALOG_NAME = '3D000';
@@ -30,6 +31,14 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
 
 function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Creates the database if it is missing, connects to it and migrates it. */
+export async function openLocalDatabase(databaseUrl: string): Promise<DatabaseConnection> {
+  await createDatabaseIfMissing(databaseUrl);
+  const connection = await connectDatabase(databaseUrl);
+  await migrateDatabase(connection);
+  return connection;
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {

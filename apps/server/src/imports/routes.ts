@@ -1,4 +1,5 @@
 import fastifyMultipart from '@fastify/multipart';
+import { confirmationSchema, importSummarySchema } from '@restaurant-list/core/import-confirmation';
 import {
   importJobSchema,
   importRequestSchema,
@@ -16,9 +17,9 @@ import { z } from 'zod';
 import type { Api } from '../http/api';
 import { MAX_PAGE_BYTES } from '../outbound/fetch-page';
 import type { Context } from '../services';
-import { registerConfirmationRoutes } from './confirmation/routes';
+import { runScopeTransaction } from '../sync/scope-transaction';
+import { confirmImport } from './confirmation/confirm-import';
 import { startImport, submitDevicePage } from './import-service';
-import { registerImportWorkers } from './import-workers';
 import { deleteJob, findUnfinishedJobs, getJob } from './job-queries';
 import { validateScreenshot } from './screenshots/validate-screenshot';
 import { readUploadForm, type UploadLimits } from './upload-form';
@@ -40,7 +41,10 @@ const FILE_LIMITS: UploadLimits = {
 const params = z.object({ id: z.uuid() });
 const response = { 200: importJobSchema };
 
-export async function registerImportRoutes(api: Api, context: Context): Promise<void> {
+export async function registerImportRoutes(
+  api: Api,
+  context: Pick<Context, 'database' | 'clock' | 'rateLimiters'>,
+): Promise<void> {
   const { database, rateLimiters } = context;
   // Failed imports and map imports are free, so the monthly cap does not limit them.
   const importsByUser = rateLimiters.createRequestLimiter({
@@ -51,8 +55,6 @@ export async function registerImportRoutes(api: Api, context: Context): Promise<
   const onRequest = (request: FastifyRequest) => importsByUser.consume(request.session.userId);
 
   await api.register(fastifyMultipart);
-  registerImportWorkers(api, context);
-  registerConfirmationRoutes(api, context);
 
   api.post(
     '/imports',
@@ -85,6 +87,15 @@ export async function registerImportRoutes(api: Api, context: Context): Promise<
     },
     ({ session, params: { id }, body }) =>
       submitDevicePage(database, { userId: session.userId, id }, body.html),
+  );
+
+  api.post(
+    '/imports/:id/confirm',
+    { schema: { params, body: confirmationSchema, response: { 200: importSummarySchema } } },
+    ({ session, params: { id }, body }) =>
+      runScopeTransaction(context, session.userId, (transaction) =>
+        confirmImport(transaction, id, body),
+      ),
   );
 
   api.get(

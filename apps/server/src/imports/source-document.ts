@@ -6,6 +6,7 @@ import {
 import { parseMapLink, type PlaceLink } from '@restaurant-list/core/map-link';
 import type { PlaceHistory, SourceList, SourceRow } from '@restaurant-list/core/map-source';
 import {
+  MAX_ADDRESS_LENGTH,
   MAX_PLACE_NAME_LENGTH,
   MAX_TIP_LENGTH,
   type PlaceDetails,
@@ -16,7 +17,6 @@ import { ImportError } from './import-error';
 export const MAX_ROW_COUNT = 25_000;
 /** Matching lets the event loop serve requests after this many rows. */
 export const ROW_BATCH_SIZE = 250;
-const MAX_ADDRESS_LENGTH = 500;
 
 /** One entry of a list or row of a file, before matching. An unknown string is ''. */
 export interface SourcePlace extends Pick<PlaceLink, 'coordinates' | 'camera' | 'cid' | 'cellId'> {

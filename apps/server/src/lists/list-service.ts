@@ -7,6 +7,7 @@ import {
 } from '@restaurant-list/core/plan';
 import { requireListRole, selectListAccess } from '../access/list-access';
 import { getUser } from '../account/users';
+import { countRows } from '../database/count-rows';
 import type { ScopeTransaction } from '../sync/scope-transaction';
 import { writeEntries } from './entry-queries';
 
@@ -17,11 +18,9 @@ export async function createList(
 ): Promise<void> {
   const { database, userId, now } = transaction;
   const { plan } = await getUser(database, userId, now);
-  const { ownedListCount } = await database
-    .selectFrom('lists')
-    .select(({ fn }) => fn.countAll<number>().as('ownedListCount'))
-    .where('ownerId', '=', userId)
-    .executeTakeFirstOrThrow();
+  const ownedListCount = await countRows(
+    database.selectFrom('lists').where('ownerId', '=', userId),
+  );
   if (isCollaborative && !canCreateCollaborativeList(plan)) {
     throw new ApiError(402, 'premium_required', 'Collaborative lists need Premium');
   }
@@ -102,7 +101,7 @@ export async function detachUserFromLists(transaction: ScopeTransaction): Promis
   );
   await database
     .updateTable('lists')
-    .set((builder) => ({ followerCount: builder('followerCount', '-', 1) }))
+    .set((eb) => ({ followerCount: eb('followerCount', '-', 1) }))
     .where('id', 'in', database.selectFrom('follows').select('listId').where('userId', '=', userId))
     .execute();
 }

@@ -52,7 +52,7 @@ export async function removeAllFollowers(
 async function adjustFollowerCount(database: Database, listId: string, delta: number) {
   const { ownerId } = await database
     .updateTable('lists')
-    .set((expression) => ({ followerCount: expression('followerCount', '+', delta) }))
+    .set((eb) => ({ followerCount: eb('followerCount', '+', delta) }))
     .where('id', '=', listId)
     .returning('ownerId')
     .executeTakeFirstOrThrow();

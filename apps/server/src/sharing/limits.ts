@@ -1,6 +1,7 @@
 import { ApiError } from '@restaurant-list/core/api-error';
 import { selectListAccess } from '../access/list-access';
 import type { Database } from '../database/connection';
+import { countRows } from '../database/count-rows';
 
 // Every sync response lists these, so they bound its size.
 export const MAX_MEMBER_COUNT = 200;
@@ -8,11 +9,9 @@ export const MAX_SUBSCRIBED_LIST_COUNT = 500;
 
 /** Throws when `userId` already follows or belongs to the maximum number of others' lists. */
 export async function checkSubscribedListLimit(database: Database, userId: string): Promise<void> {
-  const { listCount } = await database
-    .selectFrom(selectListAccess(userId))
-    .select(({ fn }) => fn.countAll<number>().as('listCount'))
-    .where('role', '!=', 'owner')
-    .executeTakeFirstOrThrow();
+  const listCount = await countRows(
+    database.selectFrom(selectListAccess(userId)).where('role', '!=', 'owner'),
+  );
   if (listCount >= MAX_SUBSCRIBED_LIST_COUNT) {
     const message = `You can follow or join at most ${MAX_SUBSCRIBED_LIST_COUNT} lists`;
     throw new ApiError(409, 'too_many_lists', message);
@@ -20,11 +19,9 @@ export async function checkSubscribedListLimit(database: Database, userId: strin
 }
 
 export async function checkMemberLimit(database: Database, listId: string): Promise<void> {
-  const { memberCount } = await database
-    .selectFrom('listMembers')
-    .select(({ fn }) => fn.countAll<number>().as('memberCount'))
-    .where('listId', '=', listId)
-    .executeTakeFirstOrThrow();
+  const memberCount = await countRows(
+    database.selectFrom('listMembers').where('listId', '=', listId),
+  );
   if (memberCount >= MAX_MEMBER_COUNT) {
     throw new ApiError(
       409,

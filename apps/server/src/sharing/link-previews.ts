@@ -2,6 +2,7 @@ import type { Invite, LinkKind, SharedList } from '@restaurant-list/core/sharing
 import { requireLinkedListId } from '../access/link-access';
 import { findListRole } from '../access/list-access';
 import type { Database } from '../database/connection';
+import { countRows } from '../database/count-rows';
 import { NotFoundError } from '../http/errors';
 import { selectEntries, toListEntry } from '../lists/entry-queries';
 import { findListHeader } from '../lists/list-queries';
@@ -22,11 +23,9 @@ export async function getInvite(
   token: string,
 ): Promise<Invite> {
   const { list, role } = await getLinkedList(database, userId, 'invite', token);
-  const { entryCount } = await database
-    .selectFrom('listEntries')
-    .select(({ fn }) => fn.countAll<number>().as('entryCount'))
-    .where('listId', '=', list.id)
-    .executeTakeFirstOrThrow();
+  const entryCount = await countRows(
+    database.selectFrom('listEntries').where('listId', '=', list.id),
+  );
   return { list, role, entryCount };
 }
 

@@ -7,7 +7,7 @@ import {
   type Area,
   type CatalogSource,
   type InvalidRow,
-  type SourceRow,
+  type InputRow,
 } from './catalog-source';
 import { createNewPlace, type NewPlace } from './new-place';
 import { placeRecordSchema } from './place-record';
@@ -62,7 +62,7 @@ async function* generateBatches(source: CatalogSource): AsyncGenerator<Batch> {
   yield batch;
 }
 
-async function* readRows({ name, rows }: CatalogSource): AsyncGenerator<SourceRow> {
+async function* readRows({ name, rows }: CatalogSource): AsyncGenerator<InputRow> {
   try {
     yield* rows;
   } catch (error) {

@@ -17,7 +17,7 @@ export interface InvalidRow {
 }
 
 /** `label` identifies the row in a report, such as "line 12". */
-export type SourceRow =
+export type InputRow =
   { kind: 'place'; label: string; record: unknown } | { kind: 'area'; area: Area } | InvalidRow;
 
 /** A file or a download, as a stream of rows. */
@@ -26,10 +26,10 @@ export interface CatalogSource {
   name: string;
   /** The credit line for these rows. The default is the one known for each id's prefix. */
   attribution?: string;
-  rows: AsyncIterable<SourceRow> | Iterable<SourceRow>;
+  rows: AsyncIterable<InputRow> | Iterable<InputRow>;
 }
 
-export function toPlaceRows(records: unknown[]): SourceRow[] {
+export function toPlaceRows(records: unknown[]): InputRow[] {
   return records.map((record, index) => ({ kind: 'place', label: `record ${index + 1}`, record }));
 }
 

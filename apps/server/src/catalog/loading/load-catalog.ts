@@ -3,7 +3,7 @@ import type { Database } from '../../database/connection';
 import { writeAreas } from './area-queries';
 import { readBatches } from './batches';
 import type { CatalogSource } from './catalog-source';
-import { writePlaces, type PlaceOutcome } from './place-writer';
+import { writeCatalogPlaces, type PlaceOutcome } from './place-writer';
 
 const MAX_REPORTED_ERROR_COUNT = 20;
 
@@ -30,7 +30,7 @@ export async function loadSource(
       // Concurrent loads take turns, or each would miss the other's duplicates.
       await sql`select pg_advisory_xact_lock(hashtext('catalog'))`.execute(transaction);
       await writeAreas(transaction, batch.areas);
-      return writePlaces(transaction, batch.places, source.attribution);
+      return writeCatalogPlaces(transaction, batch.places, source.attribution);
     });
     for (const { outcome } of changes) counts[outcome]++;
     counts.areas += batch.areas.length;

@@ -17,7 +17,7 @@ export async function findPlacesById(
 }
 
 /** Inserts `places` with their search terms. */
-export async function insertPlaces(database: Database, places: NewPlace[]): Promise<void> {
+export async function insertCatalogPlaces(database: Database, places: NewPlace[]): Promise<void> {
   const rows = places.map((place) => ({ ...place, cell: getCell(place) }));
   await sql`
     with place as (
@@ -46,7 +46,7 @@ export async function insertPlaces(database: Database, places: NewPlace[]): Prom
 }
 
 /** Deletes places with their search terms. */
-export async function deletePlaces(database: Database, rowIds: number[]): Promise<void> {
+export async function deleteCatalogPlaces(database: Database, rowIds: number[]): Promise<void> {
   if (rowIds.length === 0) return;
   await sql`
     with deleted_places as (delete from catalog_places where row_id = any(${rowIds}))

@@ -1,4 +1,8 @@
-import { MAX_PLACE_NAME_LENGTH, providerPlaceIdSchema } from '@restaurant-list/core/place';
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_PLACE_NAME_LENGTH,
+  providerPlaceIdSchema,
+} from '@restaurant-list/core/place';
 import { removeUnstorableCharacters } from '@restaurant-list/core/text';
 import { z } from 'zod';
 import { roundDegrees } from '../cells';
@@ -38,7 +42,7 @@ export const placeRecordSchema = z
       .array(createTextSchema(MAX_PLACE_NAME_LENGTH))
       .nullish()
       .transform((names) => [...new Set(names)].filter(Boolean).slice(0, MAX_ALT_NAME_COUNT)),
-    address: createTextSchema(500),
+    address: createTextSchema(MAX_ADDRESS_LENGTH),
     lat: createDegreesSchema(90),
     lng: createDegreesSchema(180),
     /** The source's own category, in any language or shape. */

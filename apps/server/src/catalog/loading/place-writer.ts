@@ -3,7 +3,7 @@ import type { Database } from '../../database/connection';
 import { findMatchingRows, type CatalogPlaceRow } from '../place-matches';
 import { saveAttributions } from './attributions';
 import { joinPlaces, type NewPlace } from './new-place';
-import { deletePlaces, findPlacesById, insertPlaces } from './place-queries';
+import { deleteCatalogPlaces, findPlacesById, insertCatalogPlaces } from './place-queries';
 
 export type PlaceOutcome = 'added' | 'updated' | 'unchanged' | 'joined';
 
@@ -15,7 +15,7 @@ export interface PlaceChange {
 }
 
 /** Stores a batch of places. Call it in a transaction, so that a search never sees half of it. */
-export async function writePlaces(
+export async function writeCatalogPlaces(
   transaction: Database,
   places: NewPlace[],
   attribution: string | undefined,
@@ -68,13 +68,13 @@ async function applyChanges(database: Database, changes: PlaceChange[]): Promise
   const writes = changes.filter(
     ({ place, previous }) => !previous || !isUnchanged(previous, place),
   );
-  await deletePlaces(
+  await deleteCatalogPlaces(
     database,
     writes.flatMap(({ previous }) => previous?.rowId ?? []),
   );
   // Of several changes to one place, the last includes the others.
   const placesById = new Map(writes.map(({ place }) => [place.id, place]));
-  await insertPlaces(database, [...placesById.values()]);
+  await insertCatalogPlaces(database, [...placesById.values()]);
 }
 
 function isUnchanged(

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { coordinatesSchema } from '@restaurant-list/core/geo';
 import { textSchema } from '@restaurant-list/core/text';
 import { z } from 'zod';
-import { createInvalidRow, type SourceRow } from '../loading/catalog-source';
+import { createInvalidRow, type InputRow } from '../loading/catalog-source';
 
 const positionSchema = z.tuple(
   [coordinatesSchema.shape.lng, coordinatesSchema.shape.lat],
@@ -26,7 +26,7 @@ const areaSchema = z.object({
 export function createAreaRow(
   input: { id: string | undefined; name: unknown; geometry: unknown },
   label: string,
-): SourceRow {
+): InputRow {
   const { data: area, error } = areaSchema.safeParse(input);
   if (error) return createInvalidRow(label, error);
 

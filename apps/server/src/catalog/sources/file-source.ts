@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { asyncBufferFromFile } from 'hyparquet';
 import { SetupError } from '../../command';
 import type { BoundingBox } from '../cells';
-import { toPlaceRows, type CatalogSource, type SourceRow } from '../loading/catalog-source';
+import { toPlaceRows, type CatalogSource, type InputRow } from '../loading/catalog-source';
 import { convertFeature, featureCollectionSchema } from './geojson';
 import { readNdjsonRows } from './ndjson';
 import { convertOverpassResponse, overpassResponseSchema } from './overpass';
@@ -30,18 +30,15 @@ export function openFileSource(path: string, boundingBox?: BoundingBox): Catalog
   );
 }
 
-async function* readParquetRows(
-  path: string,
-  boundingBox?: BoundingBox,
-): AsyncGenerator<SourceRow> {
+async function* readParquetRows(path: string, boundingBox?: BoundingBox): AsyncGenerator<InputRow> {
   yield* readOvertureParquet(await asyncBufferFromFile(path), boundingBox);
 }
 
-async function* readJsonRows(path: string): AsyncGenerator<SourceRow> {
+async function* readJsonRows(path: string): AsyncGenerator<InputRow> {
   yield* convertJsonDocument(await readJsonFile(path));
 }
 
-function convertJsonDocument(document: unknown): Iterable<SourceRow> {
+function convertJsonDocument(document: unknown): Iterable<InputRow> {
   if (Array.isArray(document)) return toPlaceRows(document);
 
   const features = featureCollectionSchema.safeParse(document).data?.features;

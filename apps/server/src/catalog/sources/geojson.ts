@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createInvalidRow, type SourceRow } from '../loading/catalog-source';
+import { createInvalidRow, type InputRow } from '../loading/catalog-source';
 import { createAreaRow } from './area-row';
 import { convertOvertureRow } from './overture-rows';
 
@@ -18,7 +18,7 @@ export function isFeature(value: unknown): boolean {
 }
 
 /** A feature is a neighbourhood with a `name`, unless it has the `names` of Overture's schema. */
-export function convertFeature(input: unknown, label: string): SourceRow[] {
+export function convertFeature(input: unknown, label: string): InputRow[] {
   const { data: feature, error } = featureSchema.safeParse(input);
   if (error) return [createInvalidRow(label, error)];
 

@@ -1,9 +1,9 @@
-import type { SourceRow } from '../loading/catalog-source';
+import type { InputRow } from '../loading/catalog-source';
 import { convertFeature, isFeature } from './geojson';
 import { readLines } from './text-files';
 
 /** Reads one place record or one GeoJSON feature from each line. */
-export async function* readNdjsonRows(path: string): AsyncGenerator<SourceRow> {
+export async function* readNdjsonRows(path: string): AsyncGenerator<InputRow> {
   let lineNumber = 0;
   for await (const line of readLines(path)) {
     lineNumber++;
@@ -11,7 +11,7 @@ export async function* readNdjsonRows(path: string): AsyncGenerator<SourceRow> {
   }
 }
 
-function convertLine(line: string, label: string): SourceRow[] {
+function convertLine(line: string, label: string): InputRow[] {
   let record: unknown;
   try {
     record = JSON.parse(line);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { BoundingBox } from '../cells';
-import type { SourceRow } from '../loading/catalog-source';
+import type { InputRow } from '../loading/catalog-source';
 import { createAreaRow } from './area-row';
 import { fetchDataset } from './download';
 import {
@@ -35,7 +35,7 @@ export const overpassResponseSchema = z.object({
 export async function* downloadOverpassRows(
   overpassUrl: string,
   boundingBox: BoundingBox,
-): AsyncGenerator<SourceRow> {
+): AsyncGenerator<InputRow> {
   const url = new URL(overpassUrl);
   url.searchParams.set('data', buildQuery(boundingBox));
   // The public servers refuse a client that does not identify itself.
@@ -46,7 +46,7 @@ export async function* downloadOverpassRows(
 export function* convertOverpassResponse({
   elements,
   remark,
-}: z.infer<typeof overpassResponseSchema>): Generator<SourceRow> {
+}: z.infer<typeof overpassResponseSchema>): Generator<InputRow> {
   // A query that runs out of time or memory still has status 200, with part of its result.
   if (remark?.includes('error')) throw new Error(`the Overpass response is incomplete: ${remark}`);
 

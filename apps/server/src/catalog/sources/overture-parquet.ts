@@ -8,14 +8,14 @@ import {
 import { compressors } from 'hyparquet-compressors';
 import { DEFAULT_PARSERS } from 'hyparquet/src/convert.js';
 import type { BoundingBox } from '../cells';
-import type { SourceRow } from '../loading/catalog-source';
+import type { InputRow } from '../loading/catalog-source';
 import { convertOvertureRow, OVERTURE_COLUMNS } from './overture-rows';
 
 /** Reads Overture places or divisions one row group at a time, which bounds memory. */
 export async function* readOvertureParquet(
   file: AsyncBuffer,
   boundingBox?: BoundingBox,
-): AsyncGenerator<SourceRow> {
+): AsyncGenerator<InputRow> {
   const metadata = await parquetMetadataAsync(file);
   const fileColumns = parquetSchema(metadata).children.map(({ element }) => element.name);
   if (!fileColumns.includes('names')) {
@@ -39,7 +39,7 @@ export async function* readOvertureParquet(
   }
 }
 
-function convertRows(rows: Record<string, unknown>[]): SourceRow[] {
+function convertRows(rows: Record<string, unknown>[]): InputRow[] {
   return rows.flatMap((row) => {
     const geometry: unknown =
       row.geometry instanceof Uint8Array

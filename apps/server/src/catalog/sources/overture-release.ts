@@ -2,7 +2,7 @@ import { XMLParser } from 'fast-xml-parser';
 import type { AsyncBuffer } from 'hyparquet';
 import { z } from 'zod';
 import type { BoundingBox } from '../cells';
-import type { SourceRow } from '../loading/catalog-source';
+import type { InputRow } from '../loading/catalog-source';
 import { fetchDataset } from './download';
 import { readOvertureParquet } from './overture-parquet';
 
@@ -37,7 +37,7 @@ const listingParser = new XMLParser({ parseTagValue: false, isArray: (tag) => ta
 export async function* downloadOvertureRows(
   { catalogUrl, bucketUrl }: OvertureUrls,
   boundingBox?: BoundingBox,
-): AsyncGenerator<SourceRow> {
+): AsyncGenerator<InputRow> {
   const catalogResponse = await fetchDataset(catalogUrl);
   const { latest } = catalogSchema.parse(await catalogResponse.json());
   for (const directory of RELEASE_DIRECTORIES) {

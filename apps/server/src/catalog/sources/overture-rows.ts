@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createInvalidRow, type SourceRow } from '../loading/catalog-source';
+import { createInvalidRow, type InputRow } from '../loading/catalog-source';
 import type { PlaceRecordInput } from '../loading/place-record';
 import { createAreaRow, pointSchema } from './area-row';
 
@@ -52,7 +52,7 @@ export const OVERTURE_COLUMNS = Object.keys({
 });
 
 /** Converts a food place or a neighbourhood division, and returns no row for anything else. */
-export function convertOvertureRow(input: unknown, label: string): SourceRow[] {
+export function convertOvertureRow(input: unknown, label: string): InputRow[] {
   const { data: classification, error } = classificationSchema.safeParse(input);
   if (error) return [createInvalidRow(label, error)];
 
@@ -74,7 +74,7 @@ function getFoodCategory(row: z.infer<typeof classificationSchema>): string | un
   return LEGACY_FOOD_CATEGORY_PATTERN.test(category) ? category : undefined;
 }
 
-function convertDivision(input: unknown, label: string): SourceRow {
+function convertDivision(input: unknown, label: string): InputRow {
   const { data: division, error } = divisionSchema.safeParse(input);
   if (error) return createInvalidRow(label, error);
 
@@ -82,7 +82,7 @@ function convertDivision(input: unknown, label: string): SourceRow {
   return createAreaRow({ id: `overture:${id}`, name: names.primary, geometry }, label);
 }
 
-function convertPlace(input: unknown, foodCategory: string, label: string): SourceRow {
+function convertPlace(input: unknown, foodCategory: string, label: string): InputRow {
   const { data: place, error } = placeSchema.safeParse(input);
   if (error) return createInvalidRow(label, error);
 

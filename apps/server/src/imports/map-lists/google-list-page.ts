@@ -27,13 +27,13 @@ export interface GoogleListPage {
 }
 
 /**
- * Parses a reply of Google's undocumented `getlist` endpoint, whose fields are array positions.
- * The reply also describes the list's owner and collaborators, and those positions are never read.
+ * Parses a response of Google's undocumented `getlist` endpoint, whose fields are array positions.
+ * The response also describes the list's owner and collaborators, and those positions are never read.
  */
 export function parseGoogleListPage(body: string): GoogleListPage {
-  const reply = parseReply(body);
-  const list = getElement(reply, 0);
-  const errorCode = getElement(reply, 2, 0);
+  const response = parseResponse(body);
+  const list = getElement(response, 0);
+  const errorCode = getElement(response, 2, 0);
   if (list === null && typeof errorCode === 'number') throw new ImportError(NOT_PUBLIC_MESSAGE);
 
   const name = getElement(list, 4);
@@ -46,11 +46,11 @@ export function parseGoogleListPage(body: string): GoogleListPage {
     list: createSourceList(name, getElement(list, 17)),
     places: entries.map(parseEntry),
     totalCount,
-    nextPageToken: getString(reply, 1),
+    nextPageToken: getString(response, 1),
   };
 }
 
-function parseReply(body: string): unknown {
+function parseResponse(body: string): unknown {
   try {
     return JSON.parse(body.replace(JSON_GUARD_PREFIX, ''));
   } catch {

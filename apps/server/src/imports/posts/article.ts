@@ -10,8 +10,8 @@ const MIN_ARTICLE_LENGTH = 600;
 const LOGIN_PATH = /\/(?:log|sign)[-_]?in(?:\.\w+)?(?:\/|$)/i;
 const TRACKING_PARAMETER = /^(?:utm_|fbclid$|gclid$)/;
 
-export async function readArticle(fetcher: PageFetcher, url: URL): Promise<Post> {
-  const page = await fetcher(url.href);
+export async function readArticle(fetchPage: PageFetcher, url: URL): Promise<Post> {
+  const page = await fetchPage(url.href);
   if (!page || !/html/i.test(page.contentType) || LOGIN_PATH.test(page.url.pathname)) {
     throw new UnreadablePostError();
   }

@@ -12,13 +12,13 @@ const threadSchema = z.object({
 export const blueskyReader: PostReader = {
   domains: ['bsky.app'],
 
-  async readPost(fetcher, { pathname }) {
+  async readPost(fetchPage, { pathname }) {
     const [path, authorHandle, key] = POST_PATH.exec(pathname) ?? [];
     if (!path) throw new UnreadablePostError();
 
     const uri = `at://${authorHandle}/app.bsky.feed.post/${key}`;
-    const reply = await fetcher(`${THREAD_URL}?depth=0&uri=${encodeURIComponent(uri)}`);
-    const text = parseJson(threadSchema, reply?.text)?.thread.post.record.text;
+    const response = await fetchPage(`${THREAD_URL}?depth=0&uri=${encodeURIComponent(uri)}`);
+    const text = parseJson(threadSchema, response?.text)?.thread.post.record.text;
     if (text === undefined) throw new UnreadablePostError();
     return { url: `https://bsky.app${path}`, text, authorHandle, taggedPlaces: [] };
   },

@@ -22,15 +22,15 @@ type Caption = Pick<Post, 'text' | 'authorHandle'>;
 export const instagramReader: PostReader = {
   domains: ['instagram.com', 'instagr.am'],
 
-  async readPost(fetcher, url) {
+  async readPost(fetchPage, url) {
     // People also share a restaurant's own profile, whose handle names it.
     const handle = PROFILE_PATH.exec(url.pathname)?.[1];
     if (handle) return toPost(`${ORIGIN}/${handle}/`, { text: `📍 @${handle}` });
 
-    const postUrl = `${ORIGIN}/p/${await resolvePostCode(fetcher, url)}/`;
+    const postUrl = `${ORIGIN}/p/${await resolvePostCode(fetchPage, url)}/`;
     // An owner can turn embedding off, and then only the post page has the caption.
     for (const pageUrl of [postUrl + EMBED_SUFFIX, postUrl]) {
-      const page = await fetcher(pageUrl);
+      const page = await fetchPage(pageUrl);
       const caption = page && parseCaption(page.text);
       if (caption) return toPost(postUrl, caption);
     }
@@ -46,11 +46,11 @@ export function readDevicePage({ url, html }: DevicePage): Post {
   return toPost(postUrl, caption);
 }
 
-async function resolvePostCode(fetcher: PageFetcher, url: URL): Promise<string> {
+async function resolvePostCode(fetchPage: PageFetcher, url: URL): Promise<string> {
   const sharePath = SHARE_PATH.exec(url.pathname)?.[0];
   const shareUrl = sharePath ? ORIGIN + sharePath : null;
   const redirect = shareUrl
-    ? await fetcher(shareUrl, { shouldStop: (target) => POST_PATH.test(target.pathname) })
+    ? await fetchPage(shareUrl, { shouldStop: (target) => POST_PATH.test(target.pathname) })
     : undefined;
   const code = POST_PATH.exec((redirect?.url ?? url).pathname)?.[1];
   if (!code) throw new UnreadablePostError(shareUrl);

@@ -14,12 +14,12 @@ export type PageFetcher = (
   options?: Pick<PageOptions, 'shouldStop'>,
 ) => Promise<Page | undefined>;
 
-/** Networks answer 200 for a missing post too, so a reader judges each reply by its content. */
+/** Networks answer 200 for a missing post too, so a reader judges each response by its content. */
 export interface PostReader {
   /** The only domains, with their subdomains, that the reader's requests may reach. */
   domains: string[];
   /** Throws an UnreadablePostError when `url` is not a public post. */
-  readPost: (fetcher: PageFetcher, url: URL) => Promise<Post>;
+  readPost: (fetchPage: PageFetcher, url: URL) => Promise<Post>;
 }
 
 export function createPageFetcher(

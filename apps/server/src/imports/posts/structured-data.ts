@@ -1,4 +1,4 @@
-import { coordinatesSchema } from '@restaurant-list/core/geo';
+import { toCoordinates } from '@restaurant-list/core/coordinate-text';
 import { MAX_PLACE_NAME_LENGTH } from '@restaurant-list/core/place';
 import type { AnyNode } from 'domhandler';
 import { textContent } from 'domutils';
@@ -36,11 +36,10 @@ const postalAddressSchema = z
     [streetAddress, addressLocality].filter(Boolean).join(', '),
   );
 
+// A null or empty coordinate coerces to 0, and `toCoordinates` rejects 0,0.
 const geoSchema = z
   .object({ latitude: z.coerce.number(), longitude: z.coerce.number() })
-  .transform(({ latitude, longitude }) => ({ lat: latitude, lng: longitude }))
-  // A null or empty coordinate coerces to 0.
-  .pipe(coordinatesSchema.refine(({ lat, lng }) => lat !== 0 || lng !== 0));
+  .transform(({ latitude, longitude }) => toCoordinates(latitude, longitude));
 
 const restaurantSchema = z
   .object({

@@ -26,7 +26,7 @@ const pageDataSchema = z.object({
 });
 
 const oembedSchema = z.object({
-  // A profile has an oEmbed reply too.
+  // A profile has an oEmbed response too.
   embed_type: z.literal('video'),
   title: z.string(),
   author_unique_id: z.string().optional(),
@@ -35,26 +35,28 @@ const oembedSchema = z.object({
 export const tiktokReader: PostReader = {
   domains: ['tiktok.com'],
 
-  async readPost(fetcher, url) {
-    const videoUrl = await resolveVideoUrl(fetcher, url);
+  async readPost(fetchPage, url) {
+    const videoUrl = await resolveVideoUrl(fetchPage, url);
     // Only the page has the tagged place, but it is refused more often than oEmbed.
-    const post = (await readPage(fetcher, videoUrl)) ?? (await readOembed(fetcher, videoUrl));
+    const post = (await readPage(fetchPage, videoUrl)) ?? (await readOembed(fetchPage, videoUrl));
     if (!post) throw new UnreadablePostError();
     return post;
   },
 };
 
 /** Expands a short link. A photo post is served under /video/ too, and oEmbed accepts only that. */
-async function resolveVideoUrl(fetcher: PageFetcher, url: URL): Promise<string> {
+async function resolveVideoUrl(fetchPage: PageFetcher, url: URL): Promise<string> {
   const isPostUrl = ({ pathname }: URL) => POST_PATH.test(pathname);
-  const postUrl = isPostUrl(url) ? url : (await fetcher(url.href, { shouldStop: isPostUrl }))?.url;
+  const postUrl = isPostUrl(url)
+    ? url
+    : (await fetchPage(url.href, { shouldStop: isPostUrl }))?.url;
   const [, handle, id] = POST_PATH.exec(postUrl?.pathname ?? '') ?? [];
   if (!id) throw new UnreadablePostError();
   return `${ORIGIN}/@${handle || 'i'}/video/${id}`;
 }
 
-async function readPage(fetcher: PageFetcher, url: string): Promise<Post | undefined> {
-  const page = await fetcher(url);
+async function readPage(fetchPage: PageFetcher, url: string): Promise<Post | undefined> {
+  const page = await fetchPage(url);
   const [script] = findElements(parseHtml(page?.text ?? ''), '#__UNIVERSAL_DATA_FOR_REHYDRATION__');
   const data = script && parseJson(pageDataSchema, textContent(script));
   if (!data) return undefined;
@@ -71,9 +73,9 @@ async function readPage(fetcher: PageFetcher, url: string): Promise<Post | undef
   };
 }
 
-async function readOembed(fetcher: PageFetcher, url: string): Promise<Post | undefined> {
-  const reply = await fetcher(`${ORIGIN}/oembed?url=${encodeURIComponent(url)}`);
-  const oembed = parseJson(oembedSchema, reply?.text);
+async function readOembed(fetchPage: PageFetcher, url: string): Promise<Post | undefined> {
+  const response = await fetchPage(`${ORIGIN}/oembed?url=${encodeURIComponent(url)}`);
+  const oembed = parseJson(oembedSchema, response?.text);
   if (!oembed) return undefined;
   const { title: text, author_unique_id: authorHandle } = oembed;
   return { url, text, authorHandle, taggedPlaces: [] };

@@ -12,30 +12,31 @@ const oembedSchema = z.object({ html: z.string() });
 export const xReader: PostReader = {
   domains: ['x.com', 'twitter.com', 'cdn.syndication.twimg.com'],
 
-  async readPost(fetcher, { pathname }) {
+  async readPost(fetchPage, { pathname }) {
     const [, authorHandle, id] = STATUS_PATH.exec(pathname) ?? [];
     if (!id) throw new UnreadablePostError();
 
     const url = `https://x.com/${authorHandle}/status/${id}`;
-    const text = (await readSyndicatedText(fetcher, id)) ?? (await readOembedText(fetcher, url));
+    const text =
+      (await readSyndicatedText(fetchPage, id)) ?? (await readOembedText(fetchPage, url));
     if (text === undefined) throw new UnreadablePostError();
     return { url, text, authorHandle, taggedPlaces: [] };
   },
 };
 
-async function readSyndicatedText(fetcher: PageFetcher, id: string): Promise<string | undefined> {
+async function readSyndicatedText(fetchPage: PageFetcher, id: string): Promise<string | undefined> {
   // The formula of X's own embed script.
   const token = ((Number(id) / 1e15) * Math.PI).toString(36).replace(/[0.]/g, '');
-  const reply = await fetcher(
+  const response = await fetchPage(
     `https://cdn.syndication.twimg.com/tweet-result?id=${id}&token=${token}`,
   );
-  const tweet = parseJson(tweetSchema, reply?.text);
+  const tweet = parseJson(tweetSchema, response?.text);
   // `text` is HTML-escaped.
   return tweet && textContent(parseHtml(tweet.text));
 }
 
-async function readOembedText(fetcher: PageFetcher, url: string): Promise<string | undefined> {
-  const reply = await fetcher(`https://publish.x.com/oembed?url=${encodeURIComponent(url)}`);
-  const oembed = parseJson(oembedSchema, reply?.text);
+async function readOembedText(fetchPage: PageFetcher, url: string): Promise<string | undefined> {
+  const response = await fetchPage(`https://publish.x.com/oembed?url=${encodeURIComponent(url)}`);
+  const oembed = parseJson(oembedSchema, response?.text);
   return oembed && getVisibleText(findElements(parseHtml(oembed.html), 'p'));
 }

@@ -13,17 +13,17 @@ const oembedSchema = z.object({ title: z.string() });
 export const youtubeReader: PostReader = {
   domains: ['youtube.com', 'youtu.be'],
 
-  async readPost(fetcher, { pathname, searchParams }) {
+  async readPost(fetchPage, { pathname, searchParams }) {
     const id = searchParams.get('v') ?? VIDEO_PATH.exec(pathname)?.[1];
     if (!id) throw new UnreadablePostError();
 
     // oEmbed is dependable but has no description. The watch page may be refused to a server.
     const url = `${ORIGIN}/watch?v=${encodeURIComponent(id)}`;
-    const [oembedReply, watchPage] = await Promise.all([
-      fetcher(`${ORIGIN}/oembed?url=${encodeURIComponent(url)}`),
-      fetcher(url),
+    const [oembedResponse, watchPage] = await Promise.all([
+      fetchPage(`${ORIGIN}/oembed?url=${encodeURIComponent(url)}`),
+      fetchPage(url),
     ]);
-    const title = parseJson(oembedSchema, oembedReply?.text)?.title;
+    const title = parseJson(oembedSchema, oembedResponse?.text)?.title;
     const description = parseJson(z.string(), watchPage?.text.match(DESCRIPTION_PROPERTY)?.[1]);
     const text = [title, description].filter(Boolean).join('\n\n');
     if (!text) throw new UnreadablePostError();
