@@ -32,7 +32,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const tileServer = await startTileServer();
       const server = await startTestServer({
         webAppDirectory,
-        environment: { MAP_STYLE_URL: tileServer.styleUrl, RATE_LIMIT_SCALE: '100' },
+        environment: { MAP_STYLE_URL: tileServer.styleUrl },
       });
       await use(server);
       await server.stop();

@@ -1,27 +1,21 @@
 import type { Edit } from '@restaurant-list/core/edit';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { savePlaces } from '../../../../server/src/places/place-service';
 import { runScopeTransaction } from '../../../../server/src/sync/scope-transaction';
 import { buildPlaceDetails } from '../../../../server/test/builders';
 import { downloadCollection, seedPlaces, submitEdits } from '../../../../server/test/submit-edits';
-import {
-  startTestServer,
-  type TestServer,
-  type TestUser,
-} from '../../../../server/test/test-server';
+import { startTestServer, type TestUser } from '../../../../server/test/test-server';
 import { createMemoryStorage } from '../../../test/memory-storage';
 import { createTestDevice, type TestDevice } from '../../../test/test-device';
 
 const PLACE_COUNT = 500;
 
-let server: TestServer;
+const server = await startTestServer();
+afterAll(() => server.stop());
+
 let user: TestUser;
 let device: TestDevice;
 
-beforeAll(async () => {
-  server = await startTestServer({ environment: { RATE_LIMIT_SCALE: '100' } });
-});
-afterAll(() => server.stop());
 beforeEach(async () => {
   user = await server.signIn();
   const saves = Array.from({ length: PLACE_COUNT }, (_, index) => ({

@@ -1,21 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@restaurant-list/core/api-error';
 import type { Edit } from '@restaurant-list/core/edit';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createLogger } from '../../../../server/src/logger';
 import { buildPlaceDetails, buildVisit } from '../../../../server/test/builders';
-import { addFollower, addMember } from '../../../../server/test/list-relations';
+import { addFollower, addMember } from '../../../../server/test/share-list';
 import {
   downloadCollection,
   seedList,
   seedPlaces,
   submitEdits,
 } from '../../../../server/test/submit-edits';
-import {
-  startTestServer,
-  type TestServer,
-  type TestUser,
-} from '../../../../server/test/test-server';
+import { startTestServer, type TestUser } from '../../../../server/test/test-server';
 import {
   createTestDevice,
   NETWORKS,
@@ -34,17 +30,12 @@ const noteEdit: Edit = {
 };
 const deletion: Edit = { type: 'place.delete', providerPlaceIds: [providerPlaceId] };
 
-let server: TestServer;
+const server = await startTestServer({ services: { logger: createLogger('silent') } });
+afterAll(() => server.stop());
+
 let user: TestUser;
 let device: TestDevice;
 
-beforeAll(async () => {
-  server = await startTestServer({
-    environment: { RATE_LIMIT_SCALE: '100' },
-    services: { logger: createLogger('silent') },
-  });
-});
-afterAll(() => server.stop());
 beforeEach(async () => {
   user = await server.signIn();
   await seedPlaces(user, [{ providerPlaceId, name: 'Sole' }]);
@@ -272,8 +263,10 @@ describe("another user's list", () => {
 
   beforeEach(async () => {
     owner = await server.signIn();
-    listId = await seedList(owner, { places: await seedPlaces(owner, [{ name: 'Osteria Luna' }]) });
-    await addFollower(server.database, listId, user.id);
+    await server.grantPremium(owner.id);
+    const places = await seedPlaces(owner, [{ name: 'Osteria Luna' }]);
+    listId = await seedList(owner, { places, isCollaborative: true });
+    await addFollower(owner, listId, user);
     await device.engine.sync();
   });
 
@@ -284,7 +277,7 @@ describe("another user's list", () => {
   });
 
   test('backfill on follow: a new role downloads the list again', async () => {
-    await addMember(server.database, listId, user.id);
+    await addMember(owner, listId, user);
     await device.engine.sync();
 
     expect(getShownEntries(listId)).toMatchObject([{ addedBy: owner.id }]);
