@@ -6,7 +6,7 @@ export default {
   ignoreDependencies: ['expo-updates'],
   workspaces: {
     '.': {
-      entry: ['bench/{benchmarks,evaluations}/*.ts', 'bench/**/*-main.ts'],
+      entry: ['bench/{benchmarks,evaluations}/*.ts', 'bench/support/*-main.ts'],
       ignoreBinaries: ['expo', 'taskset'],
     },
     'packages/core': { includeEntryExports: true },
