@@ -158,6 +158,23 @@ test('a follower who reconnects sees what was added meanwhile', async ({ page, u
   await expect(page.getByText('Luna, Mare and 1 more')).toBeVisible();
 });
 
+test('Activity stays readable after a restart without the server', async ({
+  page,
+  user,
+  server,
+}) => {
+  await server.grantPremium(user.id);
+  await addPlacesToList(user, await seedList(user, { isCollaborative: true }), ['Luna']);
+  await page.goto('/updates');
+  await page.getByText('Luna').waitFor();
+
+  await page.route('**/activity', (route) => route.abort());
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(page.getByText('Luna')).toBeVisible();
+});
+
 test('scrolling Activity loads older items', async ({ page, user, server }) => {
   await server.grantPremium(user.id);
   const listId = await seedList(user, { isCollaborative: true });

@@ -1,8 +1,6 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { StyleSheet, View } from 'react-native';
-import { useApi } from '../../data/app-provider';
 import { OFFLINE_MESSAGE, useIsOnline } from '../../data/connectivity';
 import { getErrorMessage } from '../../data/error-message';
 import { Banner } from '../../ui/banner';
@@ -14,8 +12,8 @@ import { TabScreen } from '../../ui/tab-screen';
 import { commonStyles, spacing } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { QueryStatus } from '../sharing/query-status';
-import { getActivityQueryOptions } from './activity-query';
 import { ActivityRow } from './activity-row';
+import { useActivityQuery } from './use-activity-query';
 import { useMarkActivitySeen } from './use-mark-activity-seen';
 import { useNowMs } from './use-now-ms';
 
@@ -28,7 +26,7 @@ export function ActivityScreen() {
 }
 
 function ActivityFeed() {
-  const query = useInfiniteQuery(getActivityQueryOptions(useApi()));
+  const query = useActivityQuery();
   const items = query.data?.pages.flatMap((page) => page.items);
   const isOnline = useIsOnline();
   const nowMs = useNowMs();

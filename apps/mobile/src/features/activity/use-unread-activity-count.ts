@@ -1,8 +1,6 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useApi } from '../../data/app-provider';
-import { getActivityQueryOptions } from './activity-query';
+import { useActivityQuery } from './use-activity-query';
 
 export function useUnreadActivityCount(): number {
-  const { data } = useInfiniteQuery(getActivityQueryOptions(useApi()));
+  const { data } = useActivityQuery();
   return data?.pages[0]?.unreadCount ?? 0;
 }
