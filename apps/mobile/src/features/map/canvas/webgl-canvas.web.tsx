@@ -32,6 +32,7 @@ export function WebGlCanvas({
 }: MapCanvasProps) {
   const themeName = useThemeName();
   const [map, setMap] = useState<MapRef | null>(null);
+  const [hasLoadedStyle, setHasLoadedStyle] = useState(false);
   const [isIdle, setIsIdle] = useState(false);
 
   useEffect(() => {
@@ -73,12 +74,13 @@ export function WebGlCanvas({
         workerUrl="/maplibre-gl-worker.mjs"
         mapStyle={baseStyle}
         // Diffing logs a warning when the previous style has not finished loading.
-        styleDiffing={false}
+        styleDiffing={hasLoadedStyle}
         initialViewState={{ latitude: camera.lat, longitude: camera.lng, zoom: camera.zoom }}
         maxZoom={MAX_ZOOM}
         maxPitch={0}
         dragRotate={false}
         attributionControl={false}
+        onStyleData={() => setHasLoadedStyle(true)}
         onClick={handleClick}
         onMoveStart={() => setIsIdle(false)}
         onMoveEnd={({ viewState: { latitude, longitude, zoom }, originalEvent }) =>
