@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Candidate } from '@restaurant-list/core/candidate';
 import type { Coordinates } from '@restaurant-list/core/geo';
 import type { PlaceSearch } from '@restaurant-list/core/place-search';
@@ -6,12 +7,11 @@ import type { CatalogPlace } from '../../catalog/catalog-place';
 import { loadGazetteer } from '../../catalog/gazetteer';
 import type { Context } from '../../services';
 import type { SourceText } from '../source-text';
-import { inferRegions } from './matching/inferred-regions';
-import { resolveMentions } from './matching/resolutions';
+import { createMentionResolver, type Resolution } from './matching/resolutions';
 import { getSearchCenters, retrievePlaces } from './matching/retrieval';
 import { toCandidate } from './selection/candidates';
 import { scoreSalience } from './selection/salience';
-import { selectResolutions, type Selection } from './selection/selection';
+import { selectResolutions } from './selection/selection';
 import { findMentions, type Mention } from './text/mentions';
 import { parseText, type ParsedText } from './text/parsed-text';
 
@@ -25,42 +25,39 @@ export async function extractCandidates(
   near?: Coordinates,
 ): Promise<Candidate[]> {
   const parsed = parseText(source, await loadGazetteer(), near);
+  await yieldToEventLoop();
   const mentions = findMentions(parsed, source.authorHandle);
+  await yieldToEventLoop();
 
-  const placesByMention = await applyTimeout(retrievePlaces(database, mentions, parsed));
-  if (!placesByMention) {
-    const selections = selectRestaurants(new Map(mentions.map((mention) => [mention, []])), parsed);
-    return selections.map((selection) => toCandidate(selection, parsed, true));
+  const retrievedPlaces = await applyTimeout(retrievePlaces(database, mentions, parsed));
+  const placesByMention = retrievedPlaces ?? new Map(mentions.map((mention) => [mention, []]));
+  const resolveMention = createMentionResolver(placesByMention, parsed);
+  const resolutions = new Map<Mention, Resolution>();
+  for (const mention of mentions) {
+    resolutions.set(mention, resolveMention(mention));
+    await yieldToEventLoop();
+  }
+  const selectRestaurants = () =>
+    selectResolutions(scoreSalience([...resolutions.values()], parsed));
+  if (!retrievedPlaces) {
+    return selectRestaurants().map((selection) => toCandidate(selection, parsed, true));
   }
 
   // Place search costs more than a lookup by key, but it also finds a misspelt name.
-  const selections = selectRestaurants(placesByMention, parsed);
-  const unmatched = selections
+  const unmatched = selectRestaurants()
     .filter(({ match, mention }) => !match && !mention.cues.includes('handle'))
     .slice(0, MAX_SEARCH_COUNT);
   const timedOutMentions = new Set<Mention>();
   await Promise.all(
     unmatched.map(async ({ mention }) => {
       const places = await applyTimeout(searchPlaces(placeSearch, mention, parsed));
-      if (places) placesByMention.get(mention)?.push(...places);
+      if (places) resolutions.set(mention, resolveMention(mention, places));
       else timedOutMentions.add(mention);
     }),
   );
-
-  const finalSelections =
-    unmatched.length > 0 ? selectRestaurants(placesByMention, parsed) : selections;
-  return finalSelections.map((selection) =>
+  return selectRestaurants().map((selection) =>
     toCandidate(selection, parsed, timedOutMentions.has(selection.mention)),
   );
-}
-
-function selectRestaurants(
-  placesByMention: Map<Mention, CatalogPlace[]>,
-  parsed: ParsedText,
-): Selection[] {
-  const regions = inferRegions(placesByMention, parsed);
-  const resolutions = resolveMentions(placesByMention, { ...parsed, regions });
-  return selectResolutions(scoreSalience(resolutions, parsed));
 }
 
 async function searchPlaces(

@@ -1,7 +1,8 @@
+import type { CatalogPlace } from '../../../catalog/catalog-place';
 import type { Mention } from '../text/mentions';
 import type { ParsedText } from '../text/parsed-text';
 import type { Match } from './matches';
-import type { PlaceProfile } from './place-profile';
+import { listAreaKeys } from './place-profile';
 
 /** The last letters allow for a city's initials, as in "@bryantparknyc". */
 const LANDMARK_ENDING =
@@ -9,9 +10,9 @@ const LANDMARK_ENDING =
 const MIN_DISTRICT_KEY_LENGTH = 4;
 
 /** The districts and cities that the text states, and those of the records that it retrieved. */
-export function collectAreaKeys(profiles: PlaceProfile[], { localities }: ParsedText): Set<string> {
+export function collectAreaKeys(places: CatalogPlace[], { localities }: ParsedText): Set<string> {
   return new Set([
-    ...profiles.flatMap(({ areaKeys }) => areaKeys),
+    ...listAreaKeys(places),
     ...localities
       .filter(({ usage, city }) => usage !== 'passing' || city.isDistrict)
       .map(({ key }) => key),

@@ -24,7 +24,7 @@ export interface Match {
   addressAgreement: AddressAgreement;
 }
 
-/** `ownAddresses` are those that the text gives for `mention`. */
+/** Returns undefined for an implausible record. The text gives `ownAddresses` for `mention`. */
 export function scoreMatch(
   mention: Mention,
   profile: PlaceProfile,
@@ -39,14 +39,18 @@ export function scoreMatch(
   const regionScore =
     addressAgreement === 'sameBuilding' ? 0 : scoreRegion(mention, profile, parsed);
   const nameScore = name.score + mention.boundaryScore;
+  const identity =
+    nameScore +
+    (isRestOfNameInText(mention, profile, parsed) ? NAME_WEIGHTS.restInText : 0) +
+    NAME_WEIGHTS.specificityScale * name.specificity +
+    ADDRESS_WEIGHTS[addressAgreement] +
+    regionScore;
+  // The same name is worth showing as an alternative even in another city.
+  if (identity < THRESHOLDS.alternativeIdentity && nameScore < 0) return undefined;
+
   return {
     place,
-    identity:
-      nameScore +
-      (isRestOfNameInText(mention, profile, parsed) ? NAME_WEIGHTS.restInText : 0) +
-      NAME_WEIGHTS.specificityScale * name.specificity +
-      ADDRESS_WEIGHTS[addressAgreement] +
-      regionScore,
+    identity,
     regionScore,
     proximity: scoreProximity(mention, profile, parsed),
     nameScore,

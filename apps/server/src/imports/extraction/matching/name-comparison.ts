@@ -39,7 +39,6 @@ export function compareNames(
   const recordExtra = getStrongestClass(extraRuns.map(classifyExtra));
 
   // People change the end of a name far more often than its start.
-
   const isStartDifferent = [extraRuns[0] ?? [], [...(keyFragments[0] ?? '')]].some(
     (parts) => !['filler', 'ownType'].includes(classifyExtra(parts)),
   );

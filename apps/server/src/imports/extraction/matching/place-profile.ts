@@ -22,22 +22,22 @@ export interface PlaceProfile {
   classify: WordClassifier;
 }
 
-/** Returns the profile of each of `places` by id. */
-export function createPlaceProfiles(
-  places: CatalogPlace[],
+/** Returns a function that builds the profile of a place once for each id. */
+export function createProfileCache(
   classifyInText: WordClassifier,
-): Map<string, PlaceProfile> {
-  const profiles = new Map<string, PlaceProfile>();
-  const keysByArea = new Map<string, string[]>();
-  for (const place of places) {
-    if (profiles.has(place.id)) continue;
-    const areaKeys = getAreaNames(place).flatMap((area) => {
-      if (!keysByArea.has(area)) keysByArea.set(area, getAreaKeys(area));
-      return keysByArea.get(area) ?? [];
-    });
-    profiles.set(place.id, createPlaceProfile(place, [...new Set(areaKeys)], classifyInText));
-  }
-  return profiles;
+): (place: CatalogPlace) => PlaceProfile {
+  const profilesById = new Map<string, PlaceProfile>();
+  return (place) => {
+    const profile = profilesById.get(place.id) ?? createPlaceProfile(place, classifyInText);
+    profilesById.set(place.id, profile);
+    return profile;
+  };
+}
+
+/** The keys of the cities, boroughs and neighbourhoods of `places`. */
+export function listAreaKeys(places: CatalogPlace[]): string[] {
+  const areaNames = new Set(places.flatMap(getAreaNames));
+  return [...new Set([...areaNames].flatMap(getAreaKeys))];
 }
 
 function getAreaNames({ city, neighbourhood, address }: CatalogPlace): string[] {
@@ -48,11 +48,7 @@ function getAreaNames({ city, neighbourhood, address }: CatalogPlace): string[] 
   return [city, ...districts, ...neighbourhood.split(/[-/,]/)];
 }
 
-function createPlaceProfile(
-  place: CatalogPlace,
-  areaKeys: string[],
-  classifyInText: WordClassifier,
-): PlaceProfile {
+function createPlaceProfile(place: CatalogPlace, classifyInText: WordClassifier): PlaceProfile {
   const { name, altNames, instagram } = place;
   const fullNames = new Set([name, ...name.split(/[/|／]/), ...altNames, instagram]);
   const names = [...new Set([...fullNames, name.replace(NAME_TAIL, '')])]
@@ -63,6 +59,7 @@ function createPlaceProfile(
     .filter(({ words }) => words.length > 0);
 
   const address = parseRecordAddress(place.address);
+  const areaKeys = listAreaKeys([place]);
   const streetKey = address.streetWords.join('');
   const typeLabels = new Set([
     place.type,

@@ -7,8 +7,9 @@ import type { ParsedText } from '../text/parsed-text';
 import { REGION_RADIUS_METERS } from '../text/regions';
 import { NAME_WEIGHTS, THRESHOLDS } from '../weights';
 import { collectAreaKeys, isAreaMention } from './area-mentions';
+import { inferRegions } from './inferred-regions';
 import { scoreMatch, type Match } from './matches';
-import { createPlaceProfiles, type PlaceProfile } from './place-profile';
+import { createProfileCache, type PlaceProfile } from './place-profile';
 
 /** A mention with the records that it may name. */
 export interface Resolution {
@@ -24,25 +25,24 @@ export interface Resolution {
   containingNameCount: number;
 }
 
-export function resolveMentions(
+/** Returns a function that scores a mention's records in `placesByMention`, and `extraPlaces`. */
+export function createMentionResolver(
   placesByMention: Map<Mention, CatalogPlace[]>,
-  parsed: ParsedText,
-): Resolution[] {
+  parsedText: ParsedText,
+): (mention: Mention, extraPlaces?: CatalogPlace[]) => Resolution {
+  const parsed = { ...parsedText, regions: inferRegions(placesByMention, parsedText) };
   const mentions = [...placesByMention.keys()];
   const coreferences = findCoreferences(mentions, parsed);
   const addressesByMention = assignAddresses(mentions, coreferences, parsed);
+  const areaKeys = collectAreaKeys([...placesByMention.values()].flat(), parsed);
+  const getProfile = createProfileCache(parsed.classify);
 
-  const profilesById = createPlaceProfiles([...placesByMention.values()].flat(), parsed.classify);
-  const areaKeys = collectAreaKeys([...profilesById.values()], parsed);
-
-  return [...placesByMention].map(([mention, places]) => {
-    const profiles = [...new Set(places.flatMap(({ id }) => profilesById.get(id) ?? []))];
+  return (mention, extraPlaces = []) => {
+    const places = [...(placesByMention.get(mention) ?? []), ...extraPlaces];
+    const profiles = [...new Set(places.map(getProfile))];
+    const ownAddresses = addressesByMention.get(mention) ?? [];
     const matches = profiles
-      .flatMap(
-        (profile) =>
-          scoreMatch(mention, profile, addressesByMention.get(mention) ?? [], parsed) ?? [],
-      )
-      .filter(isPlausible)
+      .flatMap((profile) => scoreMatch(mention, profile, ownAddresses, parsed) ?? [])
       .sort((first, second) => getRank(second) - getRank(first));
     return {
       mention,
@@ -52,16 +52,11 @@ export function resolveMentions(
       isArea: isAreaMention(mention, matches, areaKeys),
       containingNameCount: countContainingNames(mention, profiles),
     };
-  });
+  };
 }
 
 export function getRank({ identity, proximity }: Match): number {
   return identity + proximity;
-}
-
-/** The same name is worth showing as an alternative even in another city. */
-function isPlausible({ identity, nameScore }: Match): boolean {
-  return identity >= THRESHOLDS.alternativeIdentity || nameScore === 0;
 }
 
 /** A partial name is not trusted when it fits several differently named records equally well. */

@@ -36,7 +36,7 @@ const MAX_HOUSE_NUMBER_DIFFERENCE = 6;
 const MAX_ADDRESS_COUNT = 400;
 
 export interface StreetAddress {
-  /** "37-02" is a range in most cities and one number in some, so it has both resolutions. */
+  /** "37-02" is a range in most cities and one number in some, so it has both readings. */
   houseNumbers: number[];
   streetWords: string[];
 }
@@ -67,9 +67,9 @@ function parseAddress(address: string): StreetAddress {
   const streetWords = (majorWords.length > 0 ? majorWords : words)
     .map((word) => word.replace(STREET_SUFFIX, ''))
     .map((word) => (ORDINALS.includes(word) ? String(ORDINALS.indexOf(word) + 1) : word));
-  const resolutions = Number(secondPart) > Number(number) ? [number, secondPart] : [];
+  const rangeEnds = Number(secondPart) > Number(number) ? [number, secondPart] : [];
   return {
-    houseNumbers: number ? [number + secondPart, ...resolutions].map(Number) : [],
+    houseNumbers: number ? [number + secondPart, ...rangeEnds].map(Number) : [],
     streetWords,
   };
 }
