@@ -1,4 +1,5 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
+import { SEARCH_TIMEOUT_MS } from '@restaurant-list/core/place-search';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createMalformedText } from '../../../../../packages/core/test/arbitraries';
@@ -7,7 +8,7 @@ import { seedCatalog } from '../../../test/seed-catalog';
 import { openTestDatabase } from '../../../test/test-database';
 import { createPlaceSearch } from '../../catalog/place-search';
 import type { SourceText } from '../source-text';
-import { extractCandidates, SEARCH_TIMEOUT_MS } from './extract-candidates';
+import { extractCandidates } from './extract-candidates';
 
 const LONDON = { lat: 51.51, lng: -0.12 };
 const PARIS = { lat: 48.86, lng: 2.35 };
@@ -35,6 +36,18 @@ beforeAll(async () => {
     { id: 'velouria-london', name: 'Velouria', address: '7 Well Street', ...london },
     { id: 'velouria-paris', name: 'Vélouria', address: '4 Rue Verte', city: 'Paris', ...PARIS },
     { id: 'tsukikage', name: '月影食堂', address: '', city: 'Tokyo', lat: 35.68, lng: 139.7 },
+    { id: 'hoshizora', name: '星空亭　渋谷店', address: '', city: 'Tokyo', lat: 35.66, lng: 139.7 },
+    { id: 'sonne', name: 'Sonne', address: '2 Mill Lane', ...london },
+    { id: 'handmade', name: 'Handmade Dumpling', address: '31 Dock Road', ...london },
+    { id: 'santa-brisa', name: 'Santa Brisa', address: '40 Dock Road', ...london },
+    { id: 'copper-heron', name: 'Copper Heron Brewers', address: '50 Dock Road', ...london },
+    ...['Tansy Quay Grind', 'Tansy Quay Oysters', 'Orzo Tansy Quay'].map((name) => ({
+      ...london,
+      id: name,
+      name,
+      address: '',
+      lat: LONDON.lat + CHAIN_STREETS.indexOf('Maple') / 100,
+    })),
     ...CHAIN_STREETS.map((street, index) => ({
       ...london,
       id: `brindlewick-${street}`,
@@ -46,7 +59,7 @@ beforeAll(async () => {
 });
 
 function extractFromText(text: string, near?: Coordinates, fields?: Partial<SourceText>) {
-  return extractCandidates(context, { format: 'caption', text, taggedPlaces: [], ...fields }, near);
+  return extractCandidates(context, { text, taggedPlaces: [], ...fields }, near);
 }
 
 async function getSelectedIds(...args: Parameters<typeof extractFromText>) {
@@ -74,6 +87,8 @@ describe('ways to name a restaurant', () => {
     ['a misspelling above the right address', 'Kumoja Ramen\n📍 3 Dock Rd', ['kumoya']],
     ['French', 'On a dîné chez Velouria à Paris hier soir', ['velouria-paris']],
     ['Japanese', '東京の「月影食堂」に行きました', ['tsukikage']],
+    ['Japanese prose', '東京の星空亭でラーメンを食べました', ['hoshizora']],
+    ['the first words of a longer name', 'Coffee at Copper Heron today', ['copper-heron']],
   ])('selects %s', async (_description, text, expectedIds) => {
     expect(await getSelectedIds(text, LONDON)).toEqual(expectedIds);
   });
@@ -100,6 +115,9 @@ describe('text that only looks like a restaurant', () => {
     ['a dish', 'We ordered:\n- Lobster Roll\n- Miso Soup\n📍 Kumoya Ramen'],
     ['a neighbourhood', '@kumoyaramen\n📍 Saltmarsh'],
     ['a sister restaurant', '@kumoyaramen is from the team behind @velouria'],
+    ['the first word of a name', 'Lunch at Kumoya Ramen\nHandmade 🍜 noodles'],
+    ['an event', 'Lunch at @kumoyaramen before we went to the @santabrisa festival'],
+    ['a German noun', 'Wir waren im Kumoya. Die Sonne war warm.'],
   ])('does not select %s', async (_description, text) => {
     expect(await getSelectedIds(text, LONDON)).toEqual(['kumoya']);
   });
@@ -110,6 +128,16 @@ describe('text that only looks like a restaurant', () => {
       'a handle in a post that is not about food',
       'Launch day with @orbitalworks and @quillfeather',
     ],
+    [
+      'a pin in a post that is not about food',
+      '📍 Fernhollow Lido\nOur first swim of the year was so cold that we ran straight back to the car',
+    ],
+    [
+      'a namesake in a post that is not about food',
+      'Velouria is a comet that we photographed from the roof last night, with a borrowed telescope and a tripod',
+    ],
+    ['a headline', 'Have You Been to Any of These PLACES? #food'],
+    ['the people in a post about food', 'Homemade pizza tonight\n@quillfeather\n@orla.venn'],
   ])('does not offer %s', async (_description, text) => {
     expect(await extractFromText(text, LONDON)).toEqual([]);
   });
@@ -155,6 +183,15 @@ describe('choosing the record', () => {
     expect(await getSelectedIds(text, LONDON)).toEqual(['brindlewick-Rowan']);
   });
 
+  test('a landmark that other records are named after chooses the branch', async () => {
+    const text = 'Buns from @brindlewickbakery in Tansy Quay';
+    expect(await getSelectedIds(text, LONDON)).toEqual(['brindlewick-Maple']);
+  });
+
+  test('a record far from the stated landmark is not selected', async () => {
+    expect(await getSelectedIds('@velouria just opened in Tansy Quay', LONDON)).toEqual([]);
+  });
+
   test('a branch that the catalog lacks is not selected', async () => {
     expect(await getSelectedIds('@brindlewickbakery\n📍 450 Station Road', LONDON)).toEqual([]);
   });
@@ -180,6 +217,29 @@ describe('candidates', () => {
     expect(candidate?.excerpt).toBe('The broth at @kumoyaramen is worth the queue!');
   });
 
+  test('the excerpt of a heading is the first sentence under it', async () => {
+    const text =
+      '# Velouria\n\nAsk for the corner table. Go early.\n\n# Kumoya\n\nThe broth takes two days.';
+    expect((await extractFromText(text, LONDON)).map(({ excerpt }) => excerpt)).toEqual([
+      'Ask for the corner table.',
+      'The broth takes two days.',
+    ]);
+  });
+
+  test('the excerpt of the only pin is the first sentence of the post', async () => {
+    const [candidate] = await extractFromText(
+      'The broth takes two days.\n\n📍 Kumoya Ramen',
+      LONDON,
+    );
+    expect(candidate?.excerpt).toBe('The broth takes two days.');
+  });
+
+  test('an excerpt is not taken from the lines about the next restaurant', async () => {
+    const text = '📍 Velouria\n📍 Kumoya Ramen\nThe broth takes two days.';
+    const [candidate] = await extractFromText(text, LONDON);
+    expect(candidate?.excerpt).toBe('📍 Velouria');
+  });
+
   test.each([
     ['Kumoya Ramen', ' the broth here is so rich and'],
     ['Oxbow Larder', ' the broth here is so rich and'],
@@ -197,7 +257,7 @@ describe('candidates', () => {
         return new Promise<never>(() => {});
       },
     };
-    const source: SourceText = { format: 'caption', text: '📍 Oxbow Larder', taggedPlaces: [] };
+    const source: SourceText = { text: '📍 Oxbow Larder', taggedPlaces: [] };
     expect(await extractCandidates({ ...context, placeSearch }, source, LONDON)).toMatchObject([
       { rawName: 'Oxbow Larder', match: null, hasTimedOut: true },
     ]);

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Candidate } from '@restaurant-list/core/candidate';
 import type { Coordinates } from '@restaurant-list/core/geo';
-import type { PlaceSearch } from '@restaurant-list/core/place-search';
+import { SEARCH_TIMEOUT_MS, type PlaceSearch } from '@restaurant-list/core/place-search';
 import pTimeout from 'p-timeout';
 import type { CatalogPlace } from '../../catalog/catalog-place';
 import { loadGazetteer } from '../../catalog/gazetteer';
@@ -9,13 +9,12 @@ import type { Context } from '../../services';
 import type { SourceText } from '../source-text';
 import { createMentionResolver, type Resolution } from './matching/resolutions';
 import { getSearchCenters, retrievePlaces } from './matching/retrieval';
-import { toCandidate } from './selection/candidates';
+import { toCandidates } from './selection/candidates';
 import { scoreSalience } from './selection/salience';
 import { selectResolutions } from './selection/selection';
 import { findMentions, type Mention } from './text/mentions';
 import { parseText, type ParsedText } from './text/parsed-text';
 
-export const SEARCH_TIMEOUT_MS = 8000;
 const MAX_SEARCH_COUNT = 6;
 
 /** Finds the restaurants that `source` names. `near` is the user's location. */
@@ -26,7 +25,7 @@ export async function extractCandidates(
 ): Promise<Candidate[]> {
   const parsed = parseText(source, await loadGazetteer(), near);
   await yieldToEventLoop();
-  const mentions = findMentions(parsed, source.authorHandle);
+  const mentions = findMentions(parsed);
   await yieldToEventLoop();
 
   const retrievedPlaces = await applyTimeout(retrievePlaces(database, mentions, parsed));
@@ -39,9 +38,7 @@ export async function extractCandidates(
   }
   const selectRestaurants = () =>
     selectResolutions(scoreSalience([...resolutions.values()], parsed));
-  if (!retrievedPlaces) {
-    return selectRestaurants().map((selection) => toCandidate(selection, parsed, true));
-  }
+  if (!retrievedPlaces) return toCandidates(selectRestaurants(), parsed, new Set(mentions));
 
   // Place search costs more than a lookup by key, but it also finds a misspelt name.
   const unmatched = selectRestaurants()
@@ -55,9 +52,7 @@ export async function extractCandidates(
       else timedOutMentions.add(mention);
     }),
   );
-  return selectRestaurants().map((selection) =>
-    toCandidate(selection, parsed, timedOutMentions.has(selection.mention)),
-  );
+  return toCandidates(selectRestaurants(), parsed, timedOutMentions);
 }
 
 async function searchPlaces(

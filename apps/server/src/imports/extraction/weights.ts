@@ -25,9 +25,11 @@ export const CUE_WEIGHTS = {
   passingMention: -3,
   credit: -2,
   personalHandle: -2,
-  companion: -0.8,
+  companion: -0.5,
   tagRun: -1.7,
   sentenceCase: -1,
+  headline: -0.5,
+  otherVenue: -4,
 };
 export type Cue = keyof typeof CUE_WEIGHTS;
 
@@ -45,9 +47,11 @@ export const SALIENCE_WEIGHTS = {
   boundaryScore: 1.2,
   regionScore: 0.2,
   gapToMostSalient: -0.3,
-  secondary: -1.9,
+  secondary: -1.6,
   mostSalient: 0.6,
   area: -5,
+  offTopic: -3,
+  partialWord: -1,
   containingNames: -0.7,
 };
 
@@ -58,6 +62,7 @@ export const SPECIFICITY_WEIGHTS = {
   ownType: 0.5,
   descriptor: 0.5,
   distinctive: 2.4,
+  minExactName: 2.2,
   max: 3.6,
 };
 
@@ -71,6 +76,8 @@ export const NAME_WEIGHTS = {
     distinctive: { filler: -2, locality: -2.6, ownType: -3, descriptor: -3.2, distinctive: -4 },
   },
   differentStart: -0.6,
+  /** The record's name continues after several words that it shares with the mention. */
+  leadingWords: -0.9,
   inflection: -0.4,
   restInText: 1.4,
   typo: -1.9,
@@ -95,13 +102,15 @@ export const LOCATION_WEIGHTS = {
   atTaggedPosition: 2,
   outsideRegions: -4,
   /** Replaces `outsideRegions` when the text names no city. */
-  farFromUser: -1.45,
+  farFromUser: -1.9,
   outsideOwnLocality: -2.2,
   localitySuffix: 0.4,
   insideOwnLocality: 0.4,
   namedArea: 0.4,
   exactName: 0.2,
   nearLocality: 1.2,
+  nearLandmark: 1.2,
+  farFromOwnLandmark: -2.2,
   nearUser: 0.15,
 };
 
@@ -122,6 +131,8 @@ export const THRESHOLDS = {
   confidentIdentity: -0.3,
   /** A name score below this is a partial name, which can be ambiguous. */
   partialName: -0.5,
+  /** A name score above this differs by a locality at most. */
+  sameName: -0.3,
   ambiguityMargin: 0.35,
   /** The specificity from which a match counts towards a list, and a name votes for a region. */
   listedSpecificity: 1.2,

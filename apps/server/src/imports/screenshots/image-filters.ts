@@ -26,7 +26,7 @@ export async function decodeImage(bytes: Uint8Array): Promise<DecodedImage> {
   return { pixels: data, raw: { width: info.width, height: info.height, channels: info.channels } };
 }
 
-/** Inverts a dark theme, each line of which Tesseract would otherwise read twice. */
+/** Inverts a dark theme, because Tesseract reads dark text on a light background. */
 export function convertToGreyscale(
   { pixels, raw }: DecodedImage,
   section: Region,

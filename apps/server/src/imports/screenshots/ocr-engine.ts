@@ -19,7 +19,8 @@ export async function startOcrEngine() {
 
   return {
     async recognizeLines(image: Buffer, mode: Tesseract.PSM): Promise<Tesseract.Line[]> {
-      const options = { rotateAuto: false, tessedit_pageseg_mode: mode };
+      // Every image has dark text already. Inversion would read each doubtful line a second time.
+      const options = { rotateAuto: false, tessedit_pageseg_mode: mode, tessedit_do_invert: '0' };
       const output = { text: false, blocks: true };
       const { data } = await scheduler.addJob('recognize', image, options, output);
       return (data.blocks ?? []).flatMap((block) => block.paragraphs).flatMap(({ lines }) => lines);

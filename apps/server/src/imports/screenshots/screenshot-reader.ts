@@ -40,7 +40,6 @@ export function createScreenshotReader(): ScreenshotReader {
         posts.push(removeInterfaceText(await readScreenshot(startedEngine, image)));
       }
       return {
-        format: 'screenshot',
         text: posts.map(({ text }) => text).join('\n\n'),
         authorHandle: posts[0]?.authorHandle,
         taggedPlaces: [],

@@ -1,6 +1,8 @@
 import type { CatalogPlace } from '../../../catalog/catalog-place';
 import type { Mention } from '../text/mentions';
 import type { ParsedText } from '../text/parsed-text';
+import { THRESHOLDS } from '../weights';
+import type { Landmark } from './landmarks';
 import type { Match } from './matches';
 import { listAreaKeys } from './place-profile';
 
@@ -20,14 +22,21 @@ export function collectAreaKeys(places: CatalogPlace[], { localities }: ParsedTe
 }
 
 /** True for a district or a landmark, which often shares its name with the cafés around it. */
-export function isAreaMention({ key }: Mention, matches: Match[], areaKeys: Set<string>): boolean {
+export function isAreaMention(
+  { key }: Mention,
+  matches: Match[],
+  areaKeys: Set<string>,
+  landmarks: Landmark[],
+): boolean {
+  const isLandmark =
+    LANDMARK_ENDING.test(key) || landmarks.some((landmark) => landmark.key === key);
   const isConfirmedRestaurant = matches.some(
-    ({ nameScore, addressAgreement }) => nameScore === 0 || addressAgreement === 'sameBuilding',
+    ({ nameScore, addressAgreement }) =>
+      nameScore === 0 ||
+      (addressAgreement === 'sameBuilding' && nameScore >= THRESHOLDS.partialName),
   );
   return (
-    areaKeys.has(key) ||
-    isDistrictWithCity(key, areaKeys) ||
-    (LANDMARK_ENDING.test(key) && !isConfirmedRestaurant)
+    areaKeys.has(key) || isDistrictWithCity(key, areaKeys) || (isLandmark && !isConfirmedRestaurant)
   );
 }
 

@@ -6,10 +6,12 @@ import type { Mention } from '../text/mentions';
 import type { ParsedText } from '../text/parsed-text';
 import { findRegion } from '../text/regions';
 import { LOCATION_WEIGHTS, THRESHOLDS } from '../weights';
+import type { Landmark } from './landmarks';
 import type { PlaceProfile } from './place-profile';
 
 const MAX_TAG_DISTANCE_METERS = 1000;
 const MIN_LOCALITY_RADIUS_METERS = 4000;
+const MAX_LANDMARK_DISTANCE_METERS = 1500;
 const HALF_DECAY_METERS = 2000;
 
 export function scoreRegion(mention: Mention, profile: PlaceProfile, parsed: ParsedText): number {
@@ -33,9 +35,19 @@ export function scoreRegion(mention: Mention, profile: PlaceProfile, parsed: Par
   );
 }
 
+/** A record far from where the text puts the restaurant is another branch, or a namesake. */
+export function scoreOwnLandmarks(place: CatalogPlace, ownLandmarks: Landmark[]): number {
+  const isNear = (landmark: Landmark) =>
+    getDistanceMeters(landmark, place) <= MAX_LANDMARK_DISTANCE_METERS;
+  return ownLandmarks.length === 0 || ownLandmarks.some(isNear)
+    ? 0
+    : LOCATION_WEIGHTS.farFromOwnLandmark;
+}
+
 export function scoreProximity(
   mention: Mention,
   profile: PlaceProfile,
+  landmarks: Landmark[],
   parsed: ParsedText,
 ): number {
   const { place, areaKeys } = profile;
@@ -43,12 +55,17 @@ export function scoreProximity(
     (key) => Buffer.byteLength(key) > 3 && parsed.foldedText.includes(key),
   ).length;
   const localities = mention.locality ? [mention.locality] : parsed.localities;
+  const landmarkDistanceMeters = Math.min(
+    ...landmarks.map((landmark) => getDistanceMeters(landmark, place)),
+  );
   const origin = mention.taggedPlace?.coordinates ?? parsed.near ?? parsed.regions[0] ?? place;
   return (
-    (profile.names[0]?.words.join('') === mention.key ? LOCATION_WEIGHTS.exactName : 0) +
+    (profile.key === mention.key ? LOCATION_WEIGHTS.exactName : 0) +
     LOCATION_WEIGHTS.namedArea * namedAreaCount +
     LOCATION_WEIGHTS.nearLocality *
       Math.max(0, ...localities.map((locality) => getCloseness(locality, place))) +
+    LOCATION_WEIGHTS.nearLandmark *
+      Math.max(0, 1 - landmarkDistanceMeters / MAX_LANDMARK_DISTANCE_METERS) +
     LOCATION_WEIGHTS.nearUser * applyDistanceDecay(getDistanceMeters(origin, place))
   );
 }

@@ -4,7 +4,8 @@ import type { Mention } from '../text/mentions';
 import type { ParsedText } from '../text/parsed-text';
 import { classifyWord } from '../text/word-classes';
 import { ADDRESS_WEIGHTS, NAME_WEIGHTS, THRESHOLDS } from '../weights';
-import { scoreProximity, scoreRegion } from './location-scores';
+import type { Landmark } from './landmarks';
+import { scoreOwnLandmarks, scoreProximity, scoreRegion } from './location-scores';
 import { compareNames } from './name-comparison';
 import type { PlaceProfile } from './place-profile';
 
@@ -24,11 +25,19 @@ export interface Match {
   addressAgreement: AddressAgreement;
 }
 
-/** Returns undefined for an implausible record. The text gives `ownAddresses` for `mention`. */
+/** Where the text says that a mention is. */
+export interface LocationHints {
+  ownAddresses: StreetAddress[];
+  ownLandmarks: Landmark[];
+  /** All of the text's landmarks, whichever name they follow. */
+  landmarks: Landmark[];
+}
+
+/** Returns undefined for an implausible record. */
 export function scoreMatch(
   mention: Mention,
   profile: PlaceProfile,
-  ownAddresses: StreetAddress[],
+  { ownAddresses, ownLandmarks, landmarks }: LocationHints,
   parsed: ParsedText,
 ): Match | undefined {
   const { place } = profile;
@@ -44,6 +53,7 @@ export function scoreMatch(
     (isRestOfNameInText(mention, profile, parsed) ? NAME_WEIGHTS.restInText : 0) +
     NAME_WEIGHTS.specificityScale * name.specificity +
     ADDRESS_WEIGHTS[addressAgreement] +
+    (addressAgreement === 'unknown' ? scoreOwnLandmarks(place, ownLandmarks) : 0) +
     regionScore;
   // The same name is worth showing as an alternative even in another city.
   if (identity < THRESHOLDS.alternativeIdentity && nameScore < 0) return undefined;
@@ -52,7 +62,7 @@ export function scoreMatch(
     place,
     identity,
     regionScore,
-    proximity: scoreProximity(mention, profile, parsed),
+    proximity: scoreProximity(mention, profile, landmarks, parsed),
     nameScore,
     specificity: name.specificity,
     addressAgreement,

@@ -45,8 +45,12 @@ export function compareNames(
   const isInflected =
     sharedWords.some((word) => !key.includes(word)) ||
     keyFragments.some((fragment) => fragment.length === 1);
+  const isLeadingWords =
+    sharedWords.filter((word) => classify(word) === 'distinctive').length > 1 &&
+    nameWords.join('').startsWith(key);
+  const extraWordsScore = NAME_WEIGHTS.extraWords[mentionExtra][recordExtra];
   const score =
-    NAME_WEIGHTS.extraWords[mentionExtra][recordExtra] +
+    (isLeadingWords ? Math.max(extraWordsScore, NAME_WEIGHTS.leadingWords) : extraWordsScore) +
     (isStartDifferent ? NAME_WEIGHTS.differentStart : 0) +
     (isInflected ? NAME_WEIGHTS.inflection : 0);
 

@@ -2,14 +2,13 @@ import type { Coordinates } from '@restaurant-list/core/geo';
 import { sql } from 'kysely';
 import { CATALOG_PLACE_COLUMNS, type CatalogPlace } from '../../../catalog/catalog-place';
 import { getCellsAround } from '../../../catalog/cells';
-import { truncateTerm } from '../../../catalog/search-terms';
+import { getExactRange, getPrefixRange } from '../../../catalog/search-terms';
 import type { Database } from '../../../database/connection';
 import { REGION_RADIUS_METERS } from '../text/regions';
 
 /** These bound the cost of one lookup, whatever the size of the dataset. */
 const MAX_ENTRIES_PER_CELL = 300;
-const MAX_PLACES_PER_LOOKUP = 25;
-const LAST_CHARACTER = '\u{10FFFF}';
+export const MAX_PLACES_PER_LOOKUP = 25;
 
 export interface Lookup {
   key: string;
@@ -28,14 +27,11 @@ export async function lookUpPlaces(
   lookups: Lookup[],
   houseNumbers: number[],
 ): Promise<CatalogPlace[][]> {
-  const scans = lookups.map(({ key, isPrefix, center }, index) => ({
-    index,
-    min_term: truncateTerm(key),
-    max_term: truncateTerm(key) + (isPrefix ? LAST_CHARACTER : ''),
-    cells: center && getCellsAround(center, REGION_RADIUS_METERS),
-    lat: center?.lat,
-    lng: center?.lng,
-  }));
+  const scans = lookups.map(({ key, isPrefix, center }, index) => {
+    const { minTerm, maxTerm } = isPrefix ? getPrefixRange(key) : getExactRange(key);
+    const cells = center && getCellsAround(center, REGION_RADIUS_METERS);
+    return { index, min_term: minTerm, max_term: maxTerm, cells, ...center };
+  });
   const hasHouseNumber = sql`(
     select replace(address, '-', '') ~ ${`\\m(${houseNumbers.join('|')})\\M`}
     from catalog_places where row_id = place_row_id and term = name_key

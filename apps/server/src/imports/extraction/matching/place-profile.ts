@@ -8,11 +8,13 @@ import type { WordClassifier } from '../text/word-classes';
 import { NAME_WEIGHTS } from '../weights';
 
 /** What follows is usually a branch, a host or a second business: "Fushimi at Times Square". */
-const NAME_TAIL = /( (&|and|at|by|of|[-–—]) |[(（,])[^/]*$/i;
+const NAME_TAIL = /( (&|and|at|by|of|[-–—]) |[(（,])[^/]*$|\s\S+[店점]$/i;
 
 /** A record in the forms that are compared with the text. */
 export interface PlaceProfile {
   place: CatalogPlace;
+  /** The key of its main name. */
+  key: string;
   /** Each name that the record may go by, with the score of an exact match on it. */
   names: { words: string[]; score: number }[];
   address: StreetAddress;
@@ -68,15 +70,16 @@ function createPlaceProfile(place: CatalogPlace, classifyInText: WordClassifier)
 
   const classify: WordClassifier = (key) => {
     const wordClass = classifyInText(key);
-    if (wordClass === 'descriptor')
+    if (wordClass === 'descriptor') {
       return typeLabels.has(findTypeLabel(key) ?? key) ? 'ownType' : wordClass;
+    }
     const isOwnArea =
       wordClass === 'distinctive' &&
       ((key === streetKey && !names[0]?.words.includes(key)) ||
         areaKeys.some((areaKey) => isAreaName(key, areaKey)));
     return isOwnArea ? 'locality' : wordClass;
   };
-  return { place, names, address, areaKeys, classify };
+  return { place, key: names[0]?.words.join('') ?? '', names, address, areaKeys, classify };
 }
 
 /** True for `areaKey` itself, and for a contraction of it such as "bk" or "ldn". */

@@ -1,14 +1,15 @@
 import { getDistanceMeters } from '@restaurant-list/core/geo';
 import { toNameKey } from '@restaurant-list/core/names';
 import type { CatalogPlace } from '../../../catalog/catalog-place';
-import { assignAddresses, findCoreferences } from '../text/coreference';
-import type { Mention } from '../text/mentions';
+import { assignToVenues, findCoreferences } from '../text/coreference';
+import { getCueScore, type Mention } from '../text/mentions';
 import type { ParsedText } from '../text/parsed-text';
 import { REGION_RADIUS_METERS } from '../text/regions';
 import { NAME_WEIGHTS, THRESHOLDS } from '../weights';
 import { collectAreaKeys, isAreaMention } from './area-mentions';
 import { inferRegions } from './inferred-regions';
-import { scoreMatch, type Match } from './matches';
+import { locateLandmark } from './landmarks';
+import { scoreMatch, type LocationHints, type Match } from './matches';
 import { createProfileCache, type PlaceProfile } from './place-profile';
 
 /** A mention with the records that it may name. */
@@ -31,25 +32,34 @@ export function createMentionResolver(
   parsedText: ParsedText,
 ): (mention: Mention, extraPlaces?: CatalogPlace[]) => Resolution {
   const parsed = { ...parsedText, regions: inferRegions(placesByMention, parsedText) };
-  const mentions = [...placesByMention.keys()];
-  const coreferences = findCoreferences(mentions, parsed);
-  const addressesByMention = assignAddresses(mentions, coreferences, parsed);
-  const areaKeys = collectAreaKeys([...placesByMention.values()].flat(), parsed);
   const getProfile = createProfileCache(parsed.classify);
+  const getProfiles = (places: CatalogPlace[]) => [...new Set(places.map(getProfile))];
+  const landmarks = [...placesByMention].flatMap(
+    ([mention, places]) => locateLandmark(mention, getProfiles(places)) ?? [],
+  );
+  const areaKeys = collectAreaKeys([...placesByMention.values()].flat(), parsed);
+
+  const coreferences = findCoreferences([...placesByMention.keys()], parsed);
+  const addressesByMention = assignToVenues(parsed.addresses, coreferences, parsed);
+  const statedLandmarks = landmarks.filter(({ isStated }) => isStated);
+  const landmarksByMention = assignToVenues(statedLandmarks, coreferences, parsed);
 
   return (mention, extraPlaces = []) => {
-    const places = [...(placesByMention.get(mention) ?? []), ...extraPlaces];
-    const profiles = [...new Set(places.map(getProfile))];
-    const ownAddresses = addressesByMention.get(mention) ?? [];
+    const profiles = getProfiles([...(placesByMention.get(mention) ?? []), ...extraPlaces]);
+    const hints: LocationHints = {
+      ownAddresses: addressesByMention.get(mention) ?? [],
+      ownLandmarks: landmarksByMention.get(mention) ?? [],
+      landmarks: landmarks.filter(({ key }) => key !== mention.key),
+    };
     const matches = profiles
-      .flatMap((profile) => scoreMatch(mention, profile, ownAddresses, parsed) ?? [])
+      .flatMap((profile) => scoreMatch(mention, profile, hints, parsed) ?? [])
       .sort((first, second) => getRank(second) - getRank(first));
     return {
       mention,
       coreferences: coreferences.get(mention) ?? [],
       matches,
       confidentMatch: findConfidentMatch(matches),
-      isArea: isAreaMention(mention, matches, areaKeys),
+      isArea: isAreaMention(mention, matches, areaKeys, landmarks),
       containingNameCount: countContainingNames(mention, profiles),
     };
   };
@@ -57,6 +67,17 @@ export function createMentionResolver(
 
 export function getRank({ identity, proximity }: Match): number {
   return identity + proximity;
+}
+
+/** True for one capitalised word with no other sign, such as "Handmade" for "Handmade Dumpling". */
+export function isPartialWord({ mention, confidentMatch: match }: Resolution): boolean {
+  return (
+    match !== undefined &&
+    match.nameScore - mention.boundaryScore < THRESHOLDS.sameName &&
+    mention.words.length === 1 &&
+    mention.cues.includes('properName') &&
+    getCueScore(mention) < THRESHOLDS.strongCue
+  );
 }
 
 /** A partial name is not trusted when it fits several differently named records equally well. */
@@ -76,7 +97,7 @@ function findConfidentMatch([best, ...others]: Match[]): Match | undefined {
 }
 
 function countContainingNames({ key }: Mention, profiles: PlaceProfile[]): number {
-  const nameKeys = new Set(profiles.map(({ names }) => names[0]?.words.join('') ?? ''));
+  const nameKeys = new Set(profiles.map((profile) => profile.key));
   return [...nameKeys].filter((nameKey) => nameKey.indexOf(key) > 'the'.length).length;
 }
 

@@ -35,8 +35,9 @@ export async function retrievePlaces(
 
   const placesByMention = new Map(mentions.map((mention) => [mention, [] as CatalogPlace[]]));
   for (const [index, plan] of [...plans.values()].entries()) {
-    for (const mention of plan.mentions)
+    for (const mention of plan.mentions) {
       placesByMention.get(mention)?.push(...(results[index] ?? []));
+    }
   }
   return placesByMention;
 }
@@ -62,8 +63,9 @@ function planLookups(mention: Mention, parsed: ParsedText): Lookup[] {
     })),
     ...exactKeys.map((key) => ({ key, isPrefix: false, center })),
   ]);
-  if (centers.length === 0)
+  if (centers.length === 0) {
     return getStems(mention, parsed).map((key) => ({ key, isPrefix: false }));
+  }
 
   const isName = prefixes.length > 0 && !mention.cues.includes('hashtag');
   return isName ? [...regionalLookups, { key: mention.key, isPrefix: false }] : regionalLookups;

@@ -1,13 +1,15 @@
-import type { Resolution } from '../matching/resolutions';
+import { toNameKey } from '@restaurant-list/core/names';
+import { isPartialWord, type Resolution } from '../matching/resolutions';
 import { getCueScore, isStronglyCued, type Mention } from '../text/mentions';
 import type { ParsedText } from '../text/parsed-text';
 import { isOverlapping } from '../text/tokens';
-import { classifyWord, getSpecificity } from '../text/word-classes';
-import { SALIENCE_WEIGHTS, THRESHOLDS, type Cue } from '../weights';
+import { SALIENCE_WEIGHTS, SPECIFICITY_WEIGHTS, THRESHOLDS, type Cue } from '../weights';
+import { isVenueByCues } from './venue-cues';
 import { findListedMentions } from './venue-lists';
 
 const MAX_COUNTED_REPETITIONS = 2;
 const MARKER_CUES: Cue[] = ['tagged', 'pin', 'handle', 'beforeAddress', 'heading', 'quoted'];
+const PLACE_CUES: Cue[] = [...MARKER_CUES, 'venueLead', 'beforeLocality'];
 
 export interface ScoredResolution extends Resolution {
   /** The evidence that the text recommends a restaurant by this mention. */
@@ -21,32 +23,35 @@ export function scoreSalience(resolutions: Resolution[], parsed: ParsedText): Sc
   const ownScores = resolutions.map((resolution) => ({
     ...resolution,
     salience: getOwnSalience(resolution, parsed),
+    isVenue: isVenueByCues(resolution, parsed),
   }));
-  const maxSalience = Math.max(
-    ...ownScores
-      .filter(({ confidentMatch, mention }) => confidentMatch ?? isStronglyCued(mention))
-      .map(({ salience }) => salience),
-  );
-  const hasMarkedVenue = ownScores.some(
-    ({ mention, salience }) => isMarked(mention) && salience >= THRESHOLDS.selectedSalience,
+  const venues = ownScores.filter(({ confidentMatch, isVenue }) => confidentMatch ?? isVenue);
+  const maxSalience = Math.max(...venues.map(({ salience }) => salience));
+  const hasMarkedVenue = venues.some(
+    ({ mention, salience }) => isMarked(mention) && salience >= THRESHOLDS.shownSalience,
   );
   const { listItems, proseNames } = findListedMentions(resolutions, hasMarkedVenue);
 
   return ownScores.map((resolution) => {
-    const { mention, coreferences, isArea, salience } = resolution;
+    const { mention, coreferences, isVenue, salience } = resolution;
     // Beside a venue that the author marked, unmarked names are mostly dishes and passing mentions.
     const isSecondary = hasMarkedVenue && ![mention, ...coreferences].some(isMarked);
     const gap = Math.max(0, Math.min(maxSalience, THRESHOLDS.certainSalience) - salience);
     const contextScore =
       listItems.has(mention) || proseNames.has(mention)
         ? SALIENCE_WEIGHTS.inVenueList
-        : SALIENCE_WEIGHTS.gapToMostSalient * gap + (isSecondary ? SALIENCE_WEIGHTS.secondary : 0);
-    const isListedName = listItems.has(mention) && mention.cues.includes('properName');
+        : SALIENCE_WEIGHTS.gapToMostSalient * gap +
+          (isSecondary ? SALIENCE_WEIGHTS.secondary : 0) +
+          (isOffTopic(mention, parsed) ? SALIENCE_WEIGHTS.offTopic : 0);
+    const isListedName =
+      listItems.has(mention) &&
+      mention.cues.includes('properName') &&
+      !mention.cues.includes('headline');
     return {
       ...resolution,
       salience:
         salience + contextScore + (salience === maxSalience ? SALIENCE_WEIGHTS.mostSalient : 0),
-      isVenue: !isArea && (isListedName || (isVenueByCues(mention, parsed) && !isSecondary)),
+      isVenue: isListedName || (isVenue && !isSecondary),
     };
   });
 }
@@ -63,10 +68,14 @@ function getOwnSalience(resolution: Resolution, { isLowerCase }: ParsedText): nu
     (isArea ? SALIENCE_WEIGHTS.area : 0);
   if (!match) return textScore;
 
+  // Everyday words seldom have both the capitals and the exact form of a name by chance: "Meat Up".
+  const isExactName =
+    mention.cues.includes('multipleWords') && toNameKey(match.place.name) === mention.key;
   return (
     textScore +
-    match.specificity +
+    Math.max(match.specificity, isExactName ? SPECIFICITY_WEIGHTS.minExactName : 0) +
     SALIENCE_WEIGHTS.nameScore * (match.nameScore - mention.boundaryScore) +
+    (isPartialWord(resolution) ? SALIENCE_WEIGHTS.partialWord : 0) +
     SALIENCE_WEIGHTS.regionScore * match.regionScore +
     SALIENCE_WEIGHTS.containingNames * Math.log2(1 + containingNameCount) +
     (match.addressAgreement === 'sameBuilding' ? SALIENCE_WEIGHTS.sameBuilding : 0) +
@@ -74,19 +83,12 @@ function getOwnSalience(resolution: Resolution, { isLowerCase }: ParsedText): nu
   );
 }
 
-function isMarked(mention: Mention): boolean {
-  return isStronglyCued(mention) && MARKER_CUES.some((cue) => mention.cues.includes(cue));
+/** Planets, brands and people share their names with restaurants. */
+function isOffTopic({ cues }: Mention, { topic }: ParsedText): boolean {
+  if (cues.includes('author')) return topic !== 'food';
+  return topic === 'other' && !PLACE_CUES.some((cue) => cues.includes(cue));
 }
 
-function isVenueByCues(mention: Mention, { isAboutFood }: ParsedText): boolean {
-  const hasCue = (cue: Cue) => mention.cues.includes(cue);
-  if (!isStronglyCued(mention)) return false;
-  if (hasCue('tagged') || hasCue('pin') || hasCue('beforeAddress')) return true;
-  if (!isAboutFood || hasCue('author')) return false;
-
-  // A phrase of everyday words is more likely a title: "Weekend in Paris".
-  const hasRareWord = mention.words.some(
-    (word) => getSpecificity([word], classifyWord) >= THRESHOLDS.rareWordSpecificity,
-  );
-  return hasRareWord || hasCue('venueWord') || (hasCue('venueLead') && hasCue('multipleWords'));
+function isMarked(mention: Mention): boolean {
+  return isStronglyCued(mention) && MARKER_CUES.some((cue) => mention.cues.includes(cue));
 }

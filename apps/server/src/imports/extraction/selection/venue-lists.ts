@@ -1,4 +1,4 @@
-import type { Resolution } from '../matching/resolutions';
+import { isPartialWord, type Resolution } from '../matching/resolutions';
 import type { Mention } from '../text/mentions';
 import { SALIENCE_WEIGHTS, THRESHOLDS, type Cue } from '../weights';
 
@@ -36,16 +36,18 @@ function findItems(
     ({ mention: { cues, boundaryScore }, isArea }) =>
       cues.includes(cue) && boundaryScore === 0 && !isArea,
   );
-  const matchCount = new Set(
-    items.filter(hasSpecificMatch).map((item) => item.confidentMatch?.place.id),
-  ).size;
+  const matchedItems = items
+    .filter(hasSpecificMatch)
+    .filter((item) => cue !== 'properName' || !isPartialWord(item));
+  const matchCount = new Set(matchedItems.map((item) => item.confidentMatch?.place.id)).size;
   const itemCount = new Set(items.map(({ mention }) => mention.start)).size;
   const isVenueList = matchCount >= minMatchCount && matchCount / itemCount >= minMatchShare;
   return isVenueList ? items.map(({ mention }) => mention) : [];
 }
 
 function hasSpecificMatch({ confidentMatch: match }: Resolution): boolean {
-  if (!match) return false;
+  // A name with its own address is not evidence about the lines around it, which are often dishes.
+  if (!match || match.addressAgreement === 'sameBuilding') return false;
   const specificity = match.specificity + SALIENCE_WEIGHTS.nameScore * match.nameScore;
   return specificity >= THRESHOLDS.listedSpecificity;
 }

@@ -5,7 +5,7 @@ import { createWordSet } from './word-classes';
 
 const TYPES_AFTER_NAME =
   'street|st|avenue|ave|av|road|rd|boulevard|blvd|lane|ln|drive|dr|place|pl|plaza|square|sq|' +
-  'parkway|pkwy|highway|hwy|turnpike|tpke|court|ct|terrace|row|way|yard|walk|quay|straße|strasse|str';
+  'parkway|pkwy|highway|hwy|turnpike|tpke|court|ct|terrace|row|way|yard|yards|walk|quay|straße|strasse|str';
 const TYPES_BEFORE_NAME =
   'rue|avenue|ave|av|boulevard|bd|quai|passage|impasse|via|viale|piazza|corso|calle|avenida|' +
   'calzada|carrer|paseo|rua|phố|đường';
@@ -18,7 +18,7 @@ const ADDRESS_PATTERN = new RegExp(
     String.raw`${NUMBER},? {1,2}(?:${WORD} ){1,3}?(?:${TYPES_AFTER_NAME})`,
     String.raw`${NUMBER},? (?:${TYPES_BEFORE_NAME})\.? (?:\p{L}{1,3} ){0,2}${WORD}`,
     String.raw`(?:${TYPES_BEFORE_NAME})\.? (?:${WORD},? ){1,4}?${NUMBER}`,
-    String.raw`(?:[\p{L}-]{2,30}er )?[\p{L}-]{0,30}(?:${TYPE_SUFFIXES})\.? ${NUMBER}`,
+    String.raw`(?:(?:alte|neue|große|kleine) )?(?:[\p{L}-]{2,30}er )?[\p{L}-]{0,30}(?:${TYPE_SUFFIXES})\.? ${NUMBER}`,
     // A street without a type counts only after a pin and before a comma: "📍 20 Bowery, …".
     String.raw`(?<=[📍📌][\s:]{0,3})${NUMBER}(?: ${WORD}){1,2}(?=,)`,
     String.raw`${NUMBER} (?:${WORD} )?\p{L}{4,12}(?<!a)way`,

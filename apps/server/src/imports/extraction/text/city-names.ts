@@ -26,8 +26,9 @@ export function findCitiesByKey(key: string, gazetteer: Gazetteer): City[] {
   return gazetteer.findCities(key).filter((city) => {
     if (toNameKey(city.name) === key || !/^[a-z]+$/.test(key)) return true;
     if (getAreaKeys(city.name).includes(key)) return isMajorCity(city);
-    if (key.length < 4 || isDictionaryWord(key) || getWordRarity(key) < MIN_ALIAS_RARITY)
+    if (key.length < 4 || isDictionaryWord(key) || getWordRarity(key) < MIN_ALIAS_RARITY) {
       return false;
+    }
     return key.length > 5 ? isMajorCity(city) : city.population >= MIN_SHORT_ALIAS_POPULATION;
   });
 }

@@ -1,7 +1,7 @@
-import type { StreetAddress } from './addresses';
 import { isStronglyCued, type Mention } from './mentions';
 import type { ParsedText } from './parsed-text';
 import { getStems } from './stems';
+import type { Span } from './tokens';
 import { classifyParts } from './word-classes';
 
 const MIN_CONTAINED_STEM_LENGTH = 5;
@@ -43,23 +43,23 @@ export function findCoreferences(mentions: Mention[], parsed: ParsedText): Coref
   );
 }
 
-/** Gives each address to the last strongly cued name before it, and to that name's coreferences. */
-export function assignAddresses(
-  mentions: Mention[],
+/** Gives each of `spans` to the last strongly cued name before it, and to that name's coreferences. */
+export function assignToVenues<T extends Span>(
+  spans: T[],
   coreferences: Coreferences,
-  { addresses, localities }: ParsedText,
-): Map<Mention, StreetAddress[]> {
-  const venues = mentions.filter(
+  { localities }: ParsedText,
+): Map<Mention, T[]> {
+  const venues = [...coreferences.keys()].filter(
     (mention) => isStronglyCued(mention) && !localities.some(({ key }) => key === mention.key),
   );
-  const addressesByMention = new Map<Mention, StreetAddress[]>();
-  for (const address of addresses) {
-    const owner = venues.findLast(({ end }) => end <= address.start);
+  const spansByMention = new Map<Mention, T[]>();
+  for (const span of spans) {
+    const owner = venues.findLast(({ end }) => end <= span.start);
     for (const mention of owner ? [owner, ...(coreferences.get(owner) ?? [])] : []) {
-      addressesByMention.set(mention, [...(addressesByMention.get(mention) ?? []), address]);
+      spansByMention.set(mention, [...(spansByMention.get(mention) ?? []), span]);
     }
   }
-  return addressesByMention;
+  return spansByMention;
 }
 
 function containsStem({ key }: Mention, stems: string[]): boolean {

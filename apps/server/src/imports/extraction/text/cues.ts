@@ -11,10 +11,12 @@ const VENUE_WORDS = createWordSet(`
 `);
 const VENUE_LEADS = createWordSet(`
   at from try tried tries trying visit visited visiting called recommend book booked into
-  chez au testé bei im beim al da recomiendo
+  chez au testé bei im beim empfehle al da recomiendo
 `);
 const VENUE_LEAD_PAIRS =
   /\b(go|going|went|been|head|headed|walk|walked|over|trip|welcome|back|come|came) to$|\b(fui|fuimos|vamos|ir) a$|\bcheck(ed|ing)? out$|\b(stop|stopped|swing) by$/;
+/** Japanese puts "at" and "went to" after the name. */
+const JAPANESE_VENUE_PARTICLE = /^(で(?![すし])|[にへ]行)/;
 const VENUE_PREDICATES = createWordSet('is has serves offers opened opens does makes est ist es');
 const CREDIT_LEADS = createWordSet(`
   follow credit credits cr cc via repost photo video pc chef chefs owner friend ft feat dj
@@ -24,7 +26,14 @@ const PERSONAL_HANDLE = /foodie|blog|photo|travel|(eats|bites)\D{0,3}\d+$/;
 const CREDIT_EMOJI = /[📸📷🎥📹🎬][^\n]*$/u;
 const PASSING_MENTION_WORDS = createWordSet(`
   sister sibling behind former formerly previously replaced alum unlike than inspired reminds
-  owners founders creators
+  owners founders creators originally recipe sponsored sponsorship
+`);
+const HEADLINE_WORDS = createWordSet(`
+  best favorite favourite oldest newest where what how why this these those any guide hours
+  location locations located coming chef chefs
+`);
+const OTHER_VENUE_WORDS = createWordSet(`
+  festival fest fair parade arena stadium museum gallery airport terminal spa gym
 `);
 const LOCALITY_LEADS = createWordSet('in inside near around en');
 
@@ -52,8 +61,12 @@ const CUE_TESTS = {
   personalHandle: ({ first, key }) => first.kind === 'handle' && PERSONAL_HANDLE.test(key),
   tagRun: isInTagRun,
   sentenceCase: isSentenceCase,
-  passingMention: (phrase) => phrase.leadingWords.some((word) => PASSING_MENTION_WORDS.has(word)),
+  passingMention: (phrase) =>
+    phrase.leadingWords.some((word) => PASSING_MENTION_WORDS.has(word)) &&
+    !phrase.leadingWords.join(' ').includes('no further than'),
   localityLead: hasLocalityLead,
+  headline: ({ tokens }) => tokens.some(({ key }) => HEADLINE_WORDS.has(key)),
+  otherVenue: isOtherVenue,
 } satisfies Record<string, (phrase: Phrase) => boolean>;
 
 export type PhraseCue = keyof typeof CUE_TESTS;
@@ -77,12 +90,19 @@ function hasVenueLead(phrase: Phrase): boolean {
   return (
     hasLead(phrase, VENUE_LEADS) ||
     VENUE_LEAD_PAIRS.test(phrase.leadingWords.join(' ')) ||
+    JAPANESE_VENUE_PARTICLE.test(phrase.following.map(({ text }) => text).join('')) ||
     phrase.first.separator.endsWith('@ ')
   );
 }
 
 function hasLead(phrase: Phrase, leads: Set<string>): boolean {
   return leads.has(phrase.leadingWords.at(-1) ?? '');
+}
+
+/** True for "Harbour Arena" and for the handle in "@santarosa festival". */
+function isOtherVenue({ tokens, following: [next] }: Phrase): boolean {
+  const lastWords = [tokens.slice(1).at(-1), next?.separator === ' ' ? next : undefined];
+  return lastWords.some((token) => OTHER_VENUE_WORDS.has(token?.key ?? ''));
 }
 
 /** Several handles in a row are accounts that are tagged for reach. */

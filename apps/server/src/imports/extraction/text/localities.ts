@@ -80,11 +80,7 @@ function isPlausibleName(phrase: Phrase): boolean {
   if (/^[a-z]{1,2}$/.test(key)) return first.casing === 'upper' && boundaries[1] === 'hard';
   if (tokens.every((token) => isFunctionWord(token.key))) return false;
   if (classifyWord(key) === 'descriptor') return false;
-  return (
-    isProperName(phrase) ||
-    hasLocalityLead(phrase) ||
-    !tokens.every((token) => isDictionaryWord(token.key))
-  );
+  return isProperName(phrase) || hasLocalityLead(phrase) || !isDictionaryWord(key);
 }
 
 function isStated(phrase: Phrase): boolean {

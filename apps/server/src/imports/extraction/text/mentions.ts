@@ -1,4 +1,4 @@
-import { splitNameWords, toNameKey } from '@restaurant-list/core/names';
+import { splitNameWords } from '@restaurant-list/core/names';
 import type { TaggedPlace } from '../../source-text';
 import { CUE_WEIGHTS, SOFT_BOUNDARY_WEIGHT, THRESHOLDS, type Cue } from '../weights';
 import { isMajorCity } from './city-names';
@@ -35,17 +35,16 @@ export interface Mention extends Span {
 }
 
 /** Returns the plausible mentions in text order, or the most plausible of a very long text. */
-export function findMentions(parsed: ParsedText, authorHandle = ''): Mention[] {
-  const authorKey = toNameKey(authorHandle);
+export function findMentions(parsed: ParsedText): Mention[] {
   const getPlausibility = (mention: Mention) =>
     getCueScore(mention) + mention.boundaryScore + getSpecificity(mention.words, parsed.classify);
 
   return [
     ...parsed.taggedPlaces.map(toTaggedMention),
     ...parsed.phrases
-      .filter(({ first }) => first.kind !== 'hashtag' || parsed.isAboutFood)
+      .filter(({ first }) => first.kind !== 'hashtag' || parsed.topic === 'food')
       .filter((phrase) => hasNameShape(phrase) && !isLocation(phrase, parsed))
-      .flatMap((phrase) => toMention(phrase, parsed, authorKey) ?? []),
+      .flatMap((phrase) => toMention(phrase, parsed) ?? []),
   ]
     .map((mention) => ({ mention, plausibility: getPlausibility(mention) }))
     .filter(({ mention, plausibility }) => mention.key !== '' && plausibility >= THRESHOLDS.lookup)
@@ -72,7 +71,7 @@ function toTaggedMention(taggedPlace: TaggedPlace & Span): Mention {
 }
 
 /** Returns undefined for a phrase that is cut out of the middle of a longer name. */
-function toMention(phrase: Phrase, parsed: ParsedText, authorKey: string): Mention | undefined {
+function toMention(phrase: Phrase, parsed: ParsedText): Mention | undefined {
   const {
     key,
     start,
@@ -95,7 +94,7 @@ function toMention(phrase: Phrase, parsed: ParsedText, authorKey: string): Menti
   if (cues.includes('hashtag') && parsed.hashtagCount <= MAX_FEW_HASHTAG_COUNT) {
     cues.push('oneOfFewHashtags');
   }
-  if (key === authorKey && cues.includes('handle')) cues.push('author');
+  if (key === parsed.authorKey && cues.includes('handle')) cues.push('author');
 
   return {
     text: parsed.text.slice(start, end),
@@ -130,6 +129,7 @@ function hasNameShape({ tokens, first, key }: Phrase): boolean {
     key.length > 1 &&
     lowerCaseCount <= MAX_LOWER_CASE_WORD_COUNT &&
     !endsInFunctionWord &&
+    !(first.kind === 'handle' && tokens.some(({ text }) => text === 'in')) &&
     !(first.kind === 'word' && isFunctionWord(key)) &&
     last.text !== '&'
   );

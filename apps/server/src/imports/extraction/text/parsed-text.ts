@@ -1,4 +1,5 @@
 import type { Coordinates } from '@restaurant-list/core/geo';
+import { toNameKey } from '@restaurant-list/core/names';
 import type { Gazetteer } from '../../../catalog/gazetteer';
 import type { SourceText, TaggedPlace } from '../../source-text';
 import { REGION_WEIGHTS } from '../weights';
@@ -8,11 +9,8 @@ import { findLocalities, type Locality } from './localities';
 import { listPhrases, type Phrase } from './phrases';
 import { mergeRegions, type Region } from './regions';
 import { tokenizeText, type Span, type Token } from './tokens';
+import { detectTopic, type Topic } from './topic';
 import { classifyWord, type WordClassifier } from './word-classes';
-
-/** Food emoji, and the food words that are also found inside handles and hashtags. */
-const FOOD_PATTERN =
-  /[🌭-🌯🍅-🍿🥐-🥯🧀-🧋☕]|food|eats|\b(eat|ate)\b|restaur|menu|kitchen|caf[eé]|bakery/iu;
 
 /** Everything that is known about a text before the catalog is consulted. */
 export interface ParsedText {
@@ -25,8 +23,11 @@ export interface ParsedText {
   localities: Locality[];
   regions: Region[];
   near: Coordinates | undefined;
+  authorKey: string;
+  /** Excludes the author's handle. */
+  handleCount: number;
   hashtagCount: number;
-  isAboutFood: boolean;
+  topic: Topic;
   /** True if the author does not capitalise names. */
   isLowerCase: boolean;
   /** Also knows the localities of the text and of the user. */
@@ -39,6 +40,7 @@ export function parseText(
   near: Coordinates | undefined,
 ): ParsedText {
   const { text, taggedPlaces } = composeText(source);
+  const authorKey = toNameKey(source.authorHandle ?? '');
   const tokens = tokenizeText(text);
   const phrases = listPhrases(tokens);
   const localities = findLocalities(phrases, gazetteer, near);
@@ -59,10 +61,10 @@ export function parseText(
     localities,
     regions,
     near,
+    authorKey,
+    handleCount: tokens.filter(({ kind, key }) => kind === 'handle' && key !== authorKey).length,
     hashtagCount: tokens.filter(({ kind }) => kind === 'hashtag').length,
-    isAboutFood:
-      FOOD_PATTERN.test(text) ||
-      tokens.some(({ key }) => /\D/.test(key) && classifyWord(key) === 'descriptor'),
+    topic: detectTopic(text, tokens),
     isLowerCase: !tokens.some(isCapitalisedMidSentence),
     classify: createClassifier(localities, regions, gazetteer),
   };

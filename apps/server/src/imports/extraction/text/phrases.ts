@@ -7,6 +7,10 @@ const MAX_TOKEN_COUNT = 8;
 const MAX_PHRASE_LENGTH = 60;
 /** A short word such as "of" or "del" that a name keeps in lower case. */
 const CONNECTOR = /^(?!(in|is|was|has|or|but)$).{1,3}$/;
+const GERMAN_DETERMINER = /^(der|die|das|dem|furs|[mdsk]?ein(e[mnrs]?)?)$/;
+const JAPANESE_PARTICLE = /^[のでにへはがをとも]$/;
+/** A French pronoun or conjunction joined to the next word: "c'est", "j'ai". */
+const ELISION = /^([cjnms]|qu)['’]/;
 
 /**
  * How clearly a name would end at one edge of a phrase. 'hard' is punctuation or a change of case,
@@ -59,17 +63,25 @@ export function listPhrases(tokens: Token[]): Phrase[] {
 }
 
 /** Also true for "Tavern on the Green", "Mangal 2" and "Kaki omakase". */
-export function isProperName({ tokens, first, following }: Phrase): boolean {
+export function isProperName(phrase: Phrase): boolean {
+  const { tokens, first, following } = phrase;
   const last = tokens.at(-1) ?? first;
   const endsInDescriptor =
     (following[0]?.startsPhrase ?? true) && classifyWord(last.key) === 'descriptor';
   return (
     tokens.some(isCapitalised) &&
+    !isGermanCommonNoun(phrase) &&
     first.casing !== 'lower' &&
     first.text !== '&' &&
     (last.casing !== 'lower' || endsInDescriptor) &&
     tokens.slice(1, -1).every(({ casing, key }) => casing !== 'lower' || CONNECTOR.test(key))
   );
+}
+
+/** German capitalises every noun, so the capital in "die Sonne" does not mark a name. */
+function isGermanCommonNoun({ tokens, preceding }: Phrase): boolean {
+  const wordBeforeLast = [...preceding, ...tokens].at(-2);
+  return tokens.length <= 2 && GERMAN_DETERMINER.test(wordBeforeLast?.key ?? '');
 }
 
 function getLeftBoundary(first: Token, previous: Token | undefined): Boundary {
@@ -88,6 +100,8 @@ function getRightBoundary(last: Token, next: Token | undefined): Boundary {
 
 function getBoundary(inside: Token, outside: Token): Boundary {
   if (inside.casing !== outside.casing) return outside.casing === 'lower' ? 'hard' : 'soft';
+  if (JAPANESE_PARTICLE.test(outside.text)) return 'hard';
+  if (ELISION.test(outside.text)) return 'soft';
   if (isFunctionWord(outside.key) && classifyWord(outside.key) !== 'descriptor') return 'soft';
   if (outside.casing === 'lower') return isCommonWord(outside.key) ? 'soft' : 'none';
 

@@ -12,18 +12,22 @@ export type WordClassifier = (key: string) => WordClass;
 const FILLER_WORDS = createWordSet(`
   the and of at on in by le la les el los las il de du des del di da der die das und et
   inc llc ltd limited corp co company gmbh group official restaurant restaurants restaurante resto
-  ristorante eat dine visit us usa uk 店 本店
+  ristorante eat dine visit us usa uk district 店 本店
 `);
 
-/** Words for a kind of venue or food, beyond the place types that core knows. */
+/** Food and drink, beyond the place types that core knows. */
+const FOOD_WORDS = createWordSet(`
+  eatery cuisine food dining eats cantina cucina cocina comedor chophouse bakehouse bakeshop
+  creamery roastery catering gourmet fried spicy tasty yummy delicious foodie halal lunch dinner
+  drink beer latte matcha martini margarita mimosa spritz sake omakase kbbq shabu handroll roll rice
+  slice pie cookie croissant bread toast cheese beef pork lamb wagyu meat crab shrimp salmon tuna
+  truffle caviar bao birria gnocchi wonton tiramisu cheesecake mochi
+`);
+
+/** Words that describe a venue in its name, and that also occur in texts on any other topic. */
 const DESCRIPTOR_WORDS = createWordSet(`
-  house room club market store hall rooftop garden parlor parlour eatery cuisine food dining eats
-  cantina cucina cocina comedor chophouse bakehouse bakeshop creamery roastery catering hotel
-  express original famous authentic gourmet fine fresh homemade classic hot fried spicy
-  tasty yummy delicious foodie halal lunch dinner drink beer latte matcha martini margarita mimosa
-  spritz sake omakase pot kbbq shabu handroll roll rice slice pie cookie croissant bread toast
-  cheese cream ice beef pork lamb duck wagyu meat crab shrimp salmon tuna truffle caviar
-  bao birria gnocchi wonton tiramisu cheesecake mochi
+  house room club market store hall rooftop garden parlor parlour hotel express original famous
+  authentic fine fresh homemade classic hot pot cream ice duck
 `);
 
 export function createWordSet(words: string): Set<string> {
@@ -33,13 +37,23 @@ export function createWordSet(words: string): Set<string> {
 /** The class of `key` in any text. Only a text or a record can make a word a locality. */
 export function classifyWord(key: string): WordClass {
   if (FILLER_WORDS.has(key)) return 'filler';
-  const isPlural = key.endsWith('s') && isDescriptor(key.slice(0, -1));
-  return isPlural || isDescriptor(key) || /^\d+$/.test(key) ? 'descriptor' : 'distinctive';
+  const isDescriptor =
+    isFoodWord(key) || DESCRIPTOR_WORDS.has(key) || DESCRIPTOR_WORDS.has(toSingular(key));
+  return isDescriptor || /^\d+$/.test(key) ? 'descriptor' : 'distinctive';
 }
 
-function isDescriptor(key: string): boolean {
-  const isVenueWord = key.length > 2 && isGenericWord(key);
-  return isVenueWord || DESCRIPTOR_WORDS.has(key) || findTypeLabel(key) !== undefined;
+/** True for a food, a drink or a kind of venue that serves them. */
+export function isFoodWord(key: string): boolean {
+  return isSingularFoodWord(key) || (key.endsWith('s') && isSingularFoodWord(toSingular(key)));
+}
+
+function isSingularFoodWord(key: string): boolean {
+  const isVenueWord = key.length > 2 && isGenericWord(key) && !FILLER_WORDS.has(key);
+  return isVenueWord || FOOD_WORDS.has(key) || findTypeLabel(key) !== undefined;
+}
+
+function toSingular(key: string): string {
+  return key.endsWith('s') ? key.slice(0, -1) : key;
 }
 
 /**
