@@ -78,6 +78,7 @@ describe('ways to name a restaurant', () => {
     ['a list on one line', 'top two 1. velouria 2. kumoya ramen', ['velouria-london', 'kumoya']],
     ['prose', 'We ate at Kumoya and then tried Pellam & Daughters.', ['kumoya', 'pellam']],
     ['lower case', 'you have to go to trattoria zaffiro its so good', ['zaffiro']],
+    ['lower case after a rare verb', 'finally booked trattoria zaffiro for tonight', ['zaffiro']],
     ['styled letters', '📍 𝐊𝐮𝐦𝐨𝐲𝐚 𝐑𝐚𝐦𝐞𝐧', ['kumoya']],
     [
       'headings',

@@ -9,6 +9,8 @@ import { NAME_WEIGHTS } from '../weights';
 
 /** What follows is usually a branch, a host or a second business: "Fushimi at Times Square". */
 const NAME_TAIL = /( (&|and|at|by|of|[-–—]) |[(（,])[^/]*$|\s\S+[店점]$/i;
+/** Between the ward and the block number: "銀座" in "中央区銀座1丁目". */
+const JAPANESE_QUARTER = /(?<=区)\p{sc=Han}{2,6}?(?=[\d０-９一二三四五六七八九])/u;
 
 /** A record in the forms that are compared with the text. */
 export interface PlaceProfile {
@@ -47,7 +49,8 @@ function getAreaNames({ city, neighbourhood, address }: CatalogPlace): string[] 
     .split(',')
     .slice(1)
     .map((part) => part.replace(/\S*\d\S*/g, ''));
-  return [city, ...districts, ...neighbourhood.split(/[-/,]/)];
+  const quarter = JAPANESE_QUARTER.exec(address)?.[0] ?? '';
+  return [city, quarter, ...districts, ...neighbourhood.split(/[-/,]/)];
 }
 
 function createPlaceProfile(place: CatalogPlace, classifyInText: WordClassifier): PlaceProfile {

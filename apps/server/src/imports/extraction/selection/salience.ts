@@ -68,6 +68,7 @@ function getOwnSalience(resolution: Resolution, { isLowerCase }: ParsedText): nu
     (isArea ? SALIENCE_WEIGHTS.area : 0);
   if (!match) return textScore;
 
+  const isIntroducedAsVenue = match.nameScore === 0 && mention.cues.includes('venueLead');
   // Everyday words seldom have both the capitals and the exact form of a name by chance: "Meat Up".
   const isExactName =
     mention.cues.includes('multipleWords') && toNameKey(match.place.name) === mention.key;
@@ -77,7 +78,8 @@ function getOwnSalience(resolution: Resolution, { isLowerCase }: ParsedText): nu
     SALIENCE_WEIGHTS.nameScore * (match.nameScore - mention.boundaryScore) +
     (isPartialWord(resolution) ? SALIENCE_WEIGHTS.partialWord : 0) +
     SALIENCE_WEIGHTS.regionScore * match.regionScore +
-    SALIENCE_WEIGHTS.containingNames * Math.log2(1 + containingNameCount) +
+    SALIENCE_WEIGHTS.containingNames *
+      (isIntroducedAsVenue ? 0 : Math.log2(1 + containingNameCount)) +
     (match.addressAgreement === 'sameBuilding' ? SALIENCE_WEIGHTS.sameBuilding : 0) +
     (isLowerCase && /^\p{Ll}/u.test(mention.text) ? SALIENCE_WEIGHTS.inLowerCaseText : 0)
   );

@@ -1,5 +1,7 @@
+import { uniqWith } from 'es-toolkit';
 import { isPartialWord, type Resolution } from '../matching/resolutions';
 import type { Mention } from '../text/mentions';
+import { isOverlapping } from '../text/tokens';
 import { SALIENCE_WEIGHTS, THRESHOLDS, type Cue } from '../weights';
 
 interface ListRule {
@@ -20,11 +22,31 @@ export function findListedMentions(resolutions: Resolution[], hasMarkedVenue: bo
     minMatchCount: hasMarkedVenue ? 3 : 2,
     minMatchShare: hasMarkedVenue ? 0.45 : 0.35,
   });
-  const names = findItems(resolutions, { cue: 'properName', minMatchCount: 2, minMatchShare: 0.5 });
   return {
     listItems: new Set([...headings, ...lines]),
-    proseNames: new Set(hasMarkedVenue ? [] : names),
+    proseNames: new Set(hasMarkedVenue ? [] : findProseNames(resolutions)),
   };
+}
+
+/** Returns the capitalised names of a text in which half of them are different restaurants. */
+function findProseNames(resolutions: Resolution[]): Mention[] {
+  const names = resolutions.filter(
+    ({ mention, isArea }) => mention.cues.includes('properName') && !isArea,
+  );
+  const matchedNames = names.filter(
+    (name) =>
+      hasSpecificMatch(name) && !isPartialWord(name) && !name.mention.cues.includes('sentenceCase'),
+  );
+  const otherNames = names.filter(
+    ({ mention }) =>
+      mention.boundaryScore === 0 &&
+      !mention.cues.includes('sentenceCase') &&
+      !mention.cues.includes('venueLead') &&
+      !matchedNames.some((matched) => isOverlapping(matched.mention, mention)),
+  );
+  const matchCount = Math.min(countRecords(matchedNames), countSeparateNames(matchedNames));
+  const isVenueList = matchCount >= 2 && matchCount >= countSeparateNames(otherNames);
+  return isVenueList ? names.map(({ mention }) => mention) : [];
 }
 
 /** Returns the mentions with the rule's cue, or none if too few of them match. */
@@ -36,13 +58,22 @@ function findItems(
     ({ mention: { cues, boundaryScore }, isArea }) =>
       cues.includes(cue) && boundaryScore === 0 && !isArea,
   );
-  const matchedItems = items
-    .filter(hasSpecificMatch)
-    .filter((item) => cue !== 'properName' || !isPartialWord(item));
-  const matchCount = new Set(matchedItems.map((item) => item.confidentMatch?.place.id)).size;
+  const matchCount = countRecords(items.filter(hasSpecificMatch));
   const itemCount = new Set(items.map(({ mention }) => mention.start)).size;
   const isVenueList = matchCount >= minMatchCount && matchCount / itemCount >= minMatchShare;
   return isVenueList ? items.map(({ mention }) => mention) : [];
+}
+
+function countRecords(resolutions: Resolution[]): number {
+  return new Set(resolutions.map(({ confidentMatch }) => confidentMatch?.place.id)).size;
+}
+
+/** Counts overlapping mentions, such as "Orzo" and "Orzo on the Quay", as one name. */
+function countSeparateNames(resolutions: Resolution[]): number {
+  return uniqWith(
+    resolutions.map(({ mention }) => mention),
+    isOverlapping,
+  ).length;
 }
 
 function hasSpecificMatch({ confidentMatch: match }: Resolution): boolean {

@@ -1,7 +1,7 @@
 import { isProperName, type Phrase } from './phrases';
 import { isCapitalised, startsSentence, type Token } from './tokens';
-import { createWordSet } from './word-classes';
-import { isDictionaryWord } from './word-frequency';
+import { createWordSet, VENUE_LEADS } from './word-classes';
+import { isDictionaryWord, isForeignWord } from './word-frequency';
 
 const PIN = /[📍📌🗺][^\n]*$|\n\s*[📍📌][\s:]*$/u;
 const VENUE_LABELS = createWordSet('location where restaurant spot place name lieu lugar ort 店名');
@@ -9,12 +9,8 @@ const VENUE_WORDS = createWordSet(`
   restaurant restaurante ristorante cafe bar bakery patisserie bistro brasserie trattoria osteria
   pizzeria taqueria tavern diner deli kitchen grill steakhouse
 `);
-const VENUE_LEADS = createWordSet(`
-  at from try tried tries trying visit visited visiting called recommend book booked into
-  chez au testé bei im beim empfehle al da recomiendo
-`);
 const VENUE_LEAD_PAIRS =
-  /\b(go|going|went|been|head|headed|walk|walked|over|trip|welcome|back|come|came) to$|\b(fui|fuimos|vamos|ir) a$|\bcheck(ed|ing)? out$|\b(stop|stopped|swing) by$/;
+  /\b(go|going|went|been|head|headed|walk|walked|over|trip|welcome|back|come|came) ((straight|right|out|down|up) )?to$|\b(fui|fuimos|vamos|ir) a$|\bcheck(ed|ing)? out$|\b(stop|stopped|swing) by$/;
 /** Japanese puts "at" and "went to" after the name. */
 const JAPANESE_VENUE_PARTICLE = /^(で(?![すし])|[にへ]行)/;
 const VENUE_PREDICATES = createWordSet('is has serves offers opened opens does makes est ist es');
@@ -26,14 +22,14 @@ const PERSONAL_HANDLE = /foodie|blog|photo|travel|(eats|bites)\D{0,3}\d+$/;
 const CREDIT_EMOJI = /[📸📷🎥📹🎬][^\n]*$/u;
 const PASSING_MENTION_WORDS = createWordSet(`
   sister sibling behind former formerly previously replaced alum unlike than inspired reminds
-  owners founders creators originally recipe sponsored sponsorship
+  owners founders creators originally recipe recette rezept receta sponsored sponsorship
 `);
 const HEADLINE_WORDS = createWordSet(`
   best favorite favourite oldest newest where what how why this these those any guide hours
   location locations located coming chef chefs
 `);
 const OTHER_VENUE_WORDS = createWordSet(`
-  festival fest fair parade arena stadium museum gallery airport terminal spa gym
+  festival fest fair parade arena stadium museum gallery theatre theater cinema airport terminal spa gym
 `);
 const LOCALITY_LEADS = createWordSet('in inside near around en');
 
@@ -116,10 +112,13 @@ function isInTagRun({ first, preceding, following }: Phrase): boolean {
 }
 
 /** True for an ordinary word whose capital only starts a sentence or a label: "Recipe: …". */
-function isSentenceCase({ first, tokens, key, following: [next] }: Phrase): boolean {
+function isSentenceCase({ first, tokens, key, following }: Phrase): boolean {
+  const [next] = following;
+  // The dictionary is English, so in a sentence of another language any word may be ordinary.
+  const isOrdinary = isDictionaryWord(key) || following.some((token) => isForeignWord(token.key));
   const isContinued = next !== undefined && /^[ ,!]\S?$|^:/.test(next.separator);
   const isTitleCaseWord = tokens.length === 1 && first.kind === 'word' && first.casing === 'title';
-  return isContinued && isTitleCaseWord && startsSentence(first) && isDictionaryWord(key);
+  return isContinued && isTitleCaseWord && startsSentence(first) && isOrdinary;
 }
 
 /** The number of a list item such as "3. Lilia", or else the first token of `phrase`. */

@@ -1,5 +1,5 @@
 import { isCapitalised, startsSentence, type Span, type Token } from './tokens';
-import { classifyWord } from './word-classes';
+import { classifyWord, VENUE_LEADS } from './word-classes';
 import { isCommonWord, isDictionaryWord, isFunctionWord } from './word-frequency';
 
 export const MAX_LOCALITY_TOKEN_COUNT = 3;
@@ -89,7 +89,9 @@ function getLeftBoundary(first: Token, previous: Token | undefined): Boundary {
   const boundary = getBoundary(first, previous);
   // The capital of "Try" in "Try Lilia" belongs to the sentence.
   const isSentenceCase = startsSentence(previous) && isDictionaryWord(previous.key);
-  return boundary === 'none' && isSentenceCase ? 'soft' : boundary;
+  return boundary === 'none' && (isSentenceCase || VENUE_LEADS.has(previous.key))
+    ? 'soft'
+    : boundary;
 }
 
 function getRightBoundary(last: Token, next: Token | undefined): Boundary {

@@ -30,6 +30,12 @@ const DESCRIPTOR_WORDS = createWordSet(`
   authentic fine fresh homemade classic hot pot cream ice duck
 `);
 
+/** Words that a venue's name often follows. */
+export const VENUE_LEADS = createWordSet(`
+  at from try tried tries trying visit visited visiting called recommend book booked into loved
+  chez au aux testé bei im ins beim empfehle al da recomiendo
+`);
+
 export function createWordSet(words: string): Set<string> {
   return new Set(splitNameWords(words));
 }

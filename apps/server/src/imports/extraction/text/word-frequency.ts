@@ -29,6 +29,11 @@ export function isFunctionWord(key: string): boolean {
   );
 }
 
+/** True for a function word of another language that is rare in English, such as "avec". */
+export function isForeignWord(key: string): boolean {
+  return FOREIGN_STOP_WORDS.has(key) && getEnglishRank(key) > MAX_COMMON_WORD_RANK;
+}
+
 /** True for a word that is normally written in lower case. */
 export function isDictionaryWord(key: string): boolean {
   return ENGLISH_SPELLINGS.has(key) || isFunctionWord(key);
