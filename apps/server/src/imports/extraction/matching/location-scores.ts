@@ -56,7 +56,9 @@ export function scoreProximity(
   ).length;
   const localities = mention.locality ? [mention.locality] : parsed.localities;
   const landmarkDistanceMeters = Math.min(
-    ...landmarks.map((landmark) => getDistanceMeters(landmark, place)),
+    ...getRelevantLandmarks(mention, landmarks).map((landmark) =>
+      getDistanceMeters(landmark, place),
+    ),
   );
   const origin = mention.taggedPlace?.coordinates ?? parsed.near ?? parsed.regions[0] ?? place;
   return (
@@ -68,6 +70,12 @@ export function scoreProximity(
       Math.max(0, 1 - landmarkDistanceMeters / MAX_LANDMARK_DISTANCE_METERS) +
     LOCATION_WEIGHTS.nearUser * applyDistanceDecay(getDistanceMeters(origin, place))
   );
+}
+
+/** In a list, the landmark that directly follows a name outranks those of the other names. */
+function getRelevantLandmarks({ end }: Mention, landmarks: Landmark[]): Landmark[] {
+  const adjacent = landmarks.filter(({ start }) => start > end && start - end <= ' in the '.length);
+  return adjacent.length > 0 ? adjacent : landmarks;
 }
 
 /** Near 1 at the centre of a small district, and near 0 outside it or anywhere in a large city. */

@@ -5,6 +5,7 @@ import { getStems } from '../text/stems';
 import { classifyWord, getSpecificity } from '../text/word-classes';
 import { CUE_WEIGHTS, THRESHOLDS, type Cue } from '../weights';
 
+const NON_VENUE_CUES: Cue[] = ['author', 'headline', 'tagRun'];
 const MIN_AFFIX_LENGTH = 3;
 const FULL_NAME_HANDLE = /^@[a-z]+[._][a-z]+$/;
 
@@ -18,7 +19,7 @@ export function isVenueByCues(resolution: Resolution, parsed: ParsedText): boole
   if (isArea || !isStronglyCued(mention)) return false;
   if (hasCue('tagged')) return true;
   if (hasCue('pin') || hasCue('beforeAddress')) return parsed.topic !== 'other';
-  if (parsed.topic !== 'food' || hasCue('author') || hasCue('headline')) return false;
+  if (parsed.topic !== 'food' || NON_VENUE_CUES.some(hasCue)) return false;
   if (hasCue('handle')) return isVenueHandle(resolution, parsed);
   return (
     hasRareWord(mention) || hasCue('venueWord') || (hasCue('venueLead') && hasCue('multipleWords'))

@@ -31,6 +31,8 @@ const MINOR_WORDS = createWordSet('north south east west n s e w saint de du des
 const STREET_SUFFIX = new RegExp(`(?<=..)(${TYPE_SUFFIXES})$|(?<=\\d)(st|nd|rd|th)$`);
 const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
 const HOUSE_NUMBER = /(?<![\p{L}\d])(\d{1,5})(?:[-–] ?(\d{1,3}))?[a-z]?(?![\p{L}\d])/iu;
+const UNIT = /\b(units?|shop|kiosk|stall|arch(es)?|suite|level) \w?\d[\w-]*/gi;
+const LONE_HOUSE_NUMBER = /(?<=^|, )(\d[\d-]{0,6}[a-z]?),/i;
 /** One restaurant often spans several lots, and sources record different ones. */
 const MAX_HOUSE_NUMBER_DIFFERENCE = 6;
 const MAX_ADDRESS_COUNT = 400;
@@ -53,9 +55,10 @@ export function findAddresses(text: string): (StreetAddress & Span)[] {
     }));
 }
 
-/** Reads the first comma-separated part of a record's `address` that has a house number. */
+/** Reads the street part of a record's `address`, such as "Unit 4, 271, Mill Road, London". */
 export function parseRecordAddress(address: string): StreetAddress {
-  return parseAddress(address.split(',').find((part) => HOUSE_NUMBER.test(part)) ?? '');
+  const parts = address.replace(UNIT, '').replace(LONE_HOUSE_NUMBER, '$1').split(',');
+  return parseAddress(parts.find((part) => HOUSE_NUMBER.test(part)) ?? '');
 }
 
 function parseAddress(address: string): StreetAddress {
