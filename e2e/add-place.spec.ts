@@ -1,7 +1,7 @@
 import { seedCatalog } from '../apps/server/test/seed-catalog';
 import { downloadCollection, seedList, seedPlaces } from '../apps/server/test/submit-edits';
 import { expect, test } from './support/fixtures';
-import { getDrawnCuisines, waitForMap } from './support/map';
+import { getDrawnCuisines, getMap, waitForMap } from './support/map';
 import { signIn } from './support/sign-in';
 
 const RECORD = {
@@ -38,6 +38,20 @@ test('a place that was just added is in view on the map', async ({ page, user })
   await pollCollection(user).toMatchObject({
     places: [{ providerPlaceId: RECORD.id, source: 'manual' }],
   });
+});
+
+test('the map centres on a place that was just added', async ({ page, server }) => {
+  await page.goto('/');
+  await signIn(page, server);
+  await waitForMap(page, 0);
+  await page.getByRole('button', { name: 'Add' }).click();
+  await pickRecord(page);
+  await page.getByRole('button', { name: 'Done' }).click();
+  await waitForMap(page, 1);
+
+  await getMap(page).click();
+
+  await expect(page.getByRole('button', { name: RECORD.name })).toBeVisible();
 });
 
 test('going back keeps the note, list and cuisine', async ({ page, user }) => {

@@ -41,7 +41,8 @@ export function WebGlCanvas({
   }, [map]);
 
   useEffect(() => {
-    map?.flyTo({
+    // A covered screen has no size, and a flight aims at the centre of the size that it starts with.
+    map?.resize().flyTo({
       center: camera,
       zoom: camera.zoom,
       duration: map.loaded() ? CAMERA_ANIMATION_MS : 0,
