@@ -37,10 +37,8 @@ export function searchItems<Item extends { place: DisplayedPlace }>(
     const scores = documents.some((document) => document.allText.includes(term))
       ? documents.map((document) => scoreExactTerm(document, term))
       : scoreMistypedTerm(documents, term);
-    matches = matches.flatMap(({ item, document, score }, index) => {
-      const termScore = scores[index];
-      return termScore ? { item, document, score: score + termScore } : [];
-    });
+    matches.forEach((match, index) => (match.score += scores[index] ?? 0));
+    matches = matches.filter((_match, index) => scores[index] !== 0);
   }
   return matches.sort((first, second) => second.score - first.score).map((match) => match.item);
 }
