@@ -20,8 +20,14 @@ export async function readUserChanges(
     sql`select version, 1 from user_tombstones where user_id = ${userId} and ${needsTombstones}`,
   ]);
 
-  const places = await selectPlaces(database, userId).where(isInRange(range)).execute();
-  const visits = await selectVisits(database, userId).where(isInRange(range)).execute();
+  const places = await selectPlaces(database, userId)
+    .where(isInRange(range))
+    .orderBy('version')
+    .execute();
+  const visits = await selectVisits(database, userId)
+    .where(isInRange(range))
+    .orderBy('version')
+    .execute();
   const tombstones = await database
     .selectFrom('userTombstones')
     .select(['kind', 'key'])
@@ -54,7 +60,10 @@ export async function readListChanges(
     sql`select version, 1 from entry_tombstones where list_id = ${listId} and ${needsTombstones}`,
   ]);
 
-  const entries = await selectEntries(database, listId).where(isInRange(range)).execute();
+  const entries = await selectEntries(database, listId)
+    .where(isInRange(range))
+    .orderBy('version')
+    .execute();
   const tombstones = await database
     .selectFrom('entryTombstones')
     .select('providerPlaceId')
