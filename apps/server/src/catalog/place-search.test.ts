@@ -20,6 +20,7 @@ const user = await server.signIn();
 const PARIS_NAMES = [
   "Rosa's",
   'Rosario',
+  'Batignolles Grind',
   'Salt & Straw',
   'Salt Box',
   'Fig and Olive',
@@ -94,6 +95,7 @@ test.each([
   ['"ss" for "ß"', 'strasse', 'Straße'],
   ['one letter', 'q', 'Q'],
   ['two letters', 'yu', 'Yu'],
+  ['a district that the record does not name', 'rosario batignolles', 'Rosario'],
   ['a prefix', 'le pala', 'Le Palais Royal'],
   ['an inner word', 'panzon', 'Taqueria San Marcos (El Panzón)'],
   ['a missing letter', 'le plais royal', 'Le Palais Royal'],

@@ -17,6 +17,7 @@ export const TEXT_SCORES = {
   wholeNameWithTypo: 0.75, // the plam court
   allWords: 0.72, // court pal, palm court soho
   prefixWithTypo: 0.6, // plam cou
+  nameWithUnknownWords: 0.58, // palm court near the station
   someWords: 0.5, // palm garden
 };
 const SECOND_TYPO_PENALTY = 0.12;
@@ -29,7 +30,10 @@ export function scoreText(query: ParsedQuery, place: CatalogPlace): number {
     const suffixes = getKeySuffixes(foldedName);
     return (
       scoreLiteralMatch(query, foldedName, suffixes) ??
-      Math.max(scoreTypoMatch(query, foldedName, suffixes), scoreWordMatch(query, place, suffixes))
+      Math.max(
+        scoreTypoMatch(query, foldedName, suffixes),
+        scoreWordMatch(query, place, foldedName, suffixes),
+      )
     );
   });
   return Math.max(isTypeMatch ? TEXT_SCORES.type : 0, ...nameScores);
@@ -74,6 +78,7 @@ function scoreTypoMatch({ key }: ParsedQuery, foldedName: string, suffixes: stri
 function scoreWordMatch(
   { distinctiveWords }: ParsedQuery,
   place: CatalogPlace,
+  foldedName: string,
   suffixes: string[],
 ): number {
   const missingWords = distinctiveWords.filter(
@@ -84,7 +89,14 @@ function scoreWordMatch(
   const { type, cuisine, neighbourhood, city, address } = place;
   const description = ` ${foldName(`${type} ${cuisine} ${neighbourhood} ${city} ${address}`)}`;
   if (missingWords.every((word) => description.includes(` ${word}`))) return TEXT_SCORES.allWords;
+  if (isLeadingName(foldedName, distinctiveWords)) return TEXT_SCORES.nameWithUnknownWords;
 
   const matchedShare = 1 - missingWords.join('').length / distinctiveWords.join('').length;
   return TEXT_SCORES.someWords * Math.sqrt(matchedShare);
+}
+
+/** People type the name first, and then a district that the record may know by another name. */
+function isLeadingName(foldedName: string, queryWords: string[]): boolean {
+  const nameKey = getDistinctiveKey(foldedName);
+  return queryWords.some((_word, index) => queryWords.slice(0, index + 1).join('') === nameKey);
 }
