@@ -126,6 +126,7 @@ describe('text that only looks like a restaurant', () => {
   });
 
   test.each([
+    ['a praised dish', 'best lobster roll in london?? #londonfood'],
     ['a title', 'Weekend in London: pizza, pasta and wine'],
     [
       'a handle in a post that is not about food',
@@ -210,6 +211,18 @@ describe('candidates', () => {
   test('a strongly cued name that the catalog lacks is offered as not found', async () => {
     expect(await extractFromText('📍 Oxbow Larder\n41 Quarry Road', LONDON)).toMatchObject([
       { rawName: 'Oxbow Larder', match: null, selected: false, hasTimedOut: false },
+    ]);
+  });
+
+  test('a numbered list offers the items that the catalog lacks', async () => {
+    const candidates = await extractFromText(
+      'Top 3\n1. Oxbow Larder\n2. Fennimore\n3. Kumoya Ramen',
+      LONDON,
+    );
+    expect(candidates.map(({ rawName }) => rawName)).toEqual([
+      'Oxbow Larder',
+      'Fennimore',
+      'Kumoya Ramen',
     ]);
   });
 

@@ -20,6 +20,8 @@ export const CUE_WEIGHTS = {
   venueWord: 0.7,
   listItem: 0.6,
   venuePredicate: 0.6,
+  numberedItem: 0.2,
+  dishLead: -2,
   localityLead: -1.5,
   author: -1.8,
   passingMention: -3,

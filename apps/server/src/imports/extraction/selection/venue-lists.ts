@@ -22,8 +22,12 @@ export function findListedMentions(resolutions: Resolution[], hasMarkedVenue: bo
     minMatchCount: hasMarkedVenue ? 3 : 2,
     minMatchShare: hasMarkedVenue ? 0.45 : 0.35,
   });
+  // Dishes are seldom numbered without their restaurant being marked, so one match is enough.
+  const numberedLines = hasMarkedVenue
+    ? []
+    : findItems(resolutions, { cue: 'numberedItem', minMatchCount: 1, minMatchShare: 0.25 });
   return {
-    listItems: new Set([...headings, ...lines]),
+    listItems: new Set([...headings, ...lines, ...numberedLines]),
     proseNames: new Set(hasMarkedVenue ? [] : findProseNames(resolutions)),
   };
 }

@@ -31,6 +31,7 @@ const HEADLINE_WORDS = createWordSet(`
 const OTHER_VENUE_WORDS = createWordSet(`
   festival fest fair parade arena stadium museum gallery theatre theater cinema airport terminal spa gym
 `);
+const DISH_LEADS = createWordSet('a an some best favorite favourite viral perfect homemade');
 const LOCALITY_LEADS = createWordSet('in inside near around en');
 
 /** The signs in the surrounding text that a phrase names a restaurant, or something else. */
@@ -47,11 +48,13 @@ const CUE_TESTS = {
   pin: hasPin,
   heading: (phrase) => /\n# $/.test(getLineHead(phrase).separator) && endsPhrase(phrase),
   listItem: (phrase) => phrase.first.kind === 'word' && startsItem(phrase) && endsName(phrase),
+  numberedItem: (phrase) => getLineHead(phrase) !== phrase.first && endsName(phrase),
   quoted: ({ first, following }) =>
     /[「『【«]\s?$/.test(first.separator) && /^\s?[」』】»]/.test(following[0]?.separator ?? '»'),
   venueLead: hasVenueLead,
   venuePredicate: ({ following: [next] }) =>
     next?.separator === ' ' && VENUE_PREDICATES.has(next.key),
+  dishLead: (phrase) => phrase.first.casing === 'lower' && hasLead(phrase, DISH_LEADS),
   credit: (phrase) => hasLead(phrase, CREDIT_LEADS) || CREDIT_EMOJI.test(phrase.first.separator),
   companion: (phrase) => hasLead(phrase, COMPANION_LEADS) && !hasVenueLead(phrase),
   personalHandle: ({ first, key }) => first.kind === 'handle' && PERSONAL_HANDLE.test(key),
