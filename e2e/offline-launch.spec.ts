@@ -1,21 +1,10 @@
 import { seedPlaces } from '../apps/server/test/submit-edits';
-import { buildProductionApp, PRODUCTION_APP_DIRECTORY } from './support/build-apps';
-import { expect, test as devAppTest } from './support/fixtures';
+import { PRODUCTION_APP_DIRECTORY } from './support/build-apps';
+import { expect, test } from './support/fixtures';
 import { getDrawnCuisines } from './support/map';
 import { getNoteField, getServerNotes, openPlace, saveNote } from './support/notes';
 
-const BUILD_TIMEOUT_MS = 300_000;
-
-const test = devAppTest.extend({
-  webAppDirectory: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
-    async ({}, use) => {
-      buildProductionApp();
-      await use(PRODUCTION_APP_DIRECTORY);
-    },
-    { scope: 'worker', timeout: BUILD_TIMEOUT_MS },
-  ],
-});
+test.use({ webAppDirectory: PRODUCTION_APP_DIRECTORY });
 
 test('the production app reopens offline with its map and its unsent edit', async ({
   context,

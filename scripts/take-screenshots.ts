@@ -1,11 +1,10 @@
-import { resolve } from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { loadSamplePlaces } from '../apps/server/dev/sample-places/load-sample-places';
 import { SAMPLE_POST_URLS } from '../apps/server/dev/sample-posts';
 import { runCommand } from '../apps/server/src/command';
 import { startTestServer, type TestServer } from '../apps/server/test/test-server';
-import buildDevApp from '../e2e/support/build-apps';
+import { buildProductionApp, PRODUCTION_APP_DIRECTORY } from '../e2e/support/build-apps';
 import { waitForMap } from '../e2e/support/map';
 import { signIn } from '../e2e/support/sign-in';
 import { getChromiumLaunchOptions } from './chromium';
@@ -16,15 +15,16 @@ const OUTPUT_DIRECTORY = 'docs/screenshots';
 const ANIMATION_DURATION_MS = 1500;
 
 await runCommand(async () => {
-  buildDevApp();
+  await buildProductionApp();
   const browser = await chromium.launch(getChromiumLaunchOptions());
-  const server = await startTestServer({ webAppDirectory: resolve('apps/mobile/dev/dist') });
+  const server = await startTestServer({ webAppDirectory: PRODUCTION_APP_DIRECTORY });
   try {
     await loadSamplePlaces(server);
     const page = await browser.newPage({
       baseURL: server.url,
       viewport: { width: 390, height: 780 },
       deviceScaleFactor: 2,
+      serviceWorkers: 'block',
       locale: 'en-GB',
       permissions: ['geolocation'],
       geolocation: { latitude: 40.7285, longitude: -73.9965 },
