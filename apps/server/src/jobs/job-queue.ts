@@ -1,9 +1,10 @@
 import { SECOND_MS } from '@restaurant-list/core/time';
-import { Logger as QueueLogger, makeWorkerUtils, run } from 'graphile-worker';
+import { Logger as QueueLogger, makeWorkerUtils, run, type Runner } from 'graphile-worker';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../database/connection';
 import type { Context } from '../services';
+import { startPeriodicTask } from './periodic-task';
 
 // NOTIFY starts a job at once. Polling only covers a lost notification.
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
@@ -38,10 +39,37 @@ export async function enqueueJob(database: Database, taskName: string, id: strin
 }
 
 /** Each pool holds one database connection for LISTEN. */
-export function startWorkerPool(
+export async function startWorkerPool(
+  context: Pick<Context, 'pool' | 'logger'>,
+  options: WorkerPoolOptions,
+): Promise<BackgroundTask> {
+  let runner: Runner | undefined;
+
+  // A runner shuts down when it loses the database while recording a job's result.
+  async function startRunnerIfStopped(): Promise<void> {
+    if (runner) return;
+    runner = await startRunner(context, options);
+    runner.events.once('pool:gracefulShutdown', () => (runner = undefined));
+  }
+
+  await startRunnerIfStopped();
+  const supervisor = startPeriodicTask(context.logger, {
+    taskName: `restart_${options.taskName}`,
+    intervalMs: SECOND_MS,
+    runTask: startRunnerIfStopped,
+  });
+  return {
+    async stop() {
+      await supervisor.stop();
+      await runner?.stop();
+    },
+  };
+}
+
+function startRunner(
   { pool, logger }: Pick<Context, 'pool' | 'logger'>,
   { taskName, concurrency, runJob }: WorkerPoolOptions,
-): Promise<BackgroundTask> {
+): Promise<Runner> {
   return run({
     pgPool: pool,
     concurrency,
@@ -49,7 +77,11 @@ export function startWorkerPool(
     parsedCronItems: [],
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
-    preset: { plugins: [replaceExitedWorkers] },
+    preset: {
+      plugins: [replaceExitedWorkers],
+      // Without batching, a failure to record a result is an unhandled rejection.
+      worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 },
+    },
     logger: new QueueLogger(() => (level, message) => {
       if (String(level) === 'error') logger.error({ taskName }, message);
     }),
