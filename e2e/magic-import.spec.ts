@@ -168,5 +168,5 @@ test('the Import hub says when the device is offline', async ({ page, context, s
   await signIn(page, server);
   await page.getByRole('textbox', { name: 'Link or text' }).waitFor();
   await context.setOffline(true);
-  await expect(page.getByRole('status')).toHaveText("You're offline");
+  await expect(page.getByRole('status').getByText("You're offline", { exact: true })).toBeVisible();
 });
